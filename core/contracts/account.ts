@@ -1,0 +1,1 @@
+export const ACCOUNT_ERROR_CODES = ["invalid_credentials"] as const;

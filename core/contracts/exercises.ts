@@ -1,0 +1,1 @@
+export const EXERCISE_ERROR_CODES = ["source_too_small"] as const;

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { collectionNameSchema } from "@/core/records/collections";
+import { idSchema } from "@/core/records/fields";
+import { collectionRecordsSchema } from "@/core/records/validation";
+
+import type { Contract, ContractInput, ContractOutput } from "./contract";
+
+export const MAX_PUSH_ENTRY_COUNT = 200;
+
+export const outboxEntrySchema = z.object({
+  /** New on each app launch, so that a restored backup never reuses a sequence number. */
+  writer_id: idSchema,
+  sequence: z.int().positive(),
+  /** Validated one at a time by the server, so that an invalid change cannot block the rest. */
+  change: z.unknown(),
+});
+
+/** The highest revision that a device has downloaded, per collection. */
+export const cursorsSchema = z.partialRecord(collectionNameSchema, z.int().nonnegative());
+export type Cursors = z.infer<typeof cursorsSchema>;
+
+export const syncContract = {
+  name: "sync",
+  timeoutSeconds: 60,
+  input: z.object({
+    entries: z.array(outboxEntrySchema).max(MAX_PUSH_ENTRY_COUNT),
+    cursors: cursorsSchema,
+  }),
+  output: z.object({
+    records: collectionRecordsSchema,
+    cursors: cursorsSchema,
+    has_more: z.boolean(),
+    rejected_count: z.int(),
+  }),
+} satisfies Contract;
+
+export type SyncRequest = ContractInput<typeof syncContract>;
+export type SyncResponse = ContractOutput<typeof syncContract>;

@@ -1,0 +1,82 @@
+import { getForeignKeyFields } from "@/core/records/collections";
+import type { StoredRecord } from "@/core/records/types";
+
+import type { Change } from "./changes";
+
+function createRecord(change: Change, userId: string, tombstone?: StoredRecord): StoredRecord {
+  return {
+    ...change.fields,
+    id: change.id,
+    user_id: userId,
+    deleted: false,
+    updated_at: change.time,
+    field_times: tombstone?.field_times ?? {},
+    revision: tombstone?.revision ?? 0,
+  };
+}
+
+/** A second create of the same id adds what the first lacked, and never resets progress. */
+function fillEmptyFields(record: StoredRecord, change: Change): StoredRecord {
+  const entries = Object.entries(change.fields).filter(
+    ([name]) => (record[name] === null || record[name] === "") && !(name in record.field_times),
+  );
+  return { ...record, ...Object.fromEntries(entries) };
+}
+
+function updateFields(record: StoredRecord, change: Change): StoredRecord {
+  const updatedRecord: StoredRecord = {
+    ...record,
+    updated_at: Math.max(record.updated_at, change.time),
+    field_times: { ...record.field_times },
+  };
+  for (const [name, value] of Object.entries(change.fields)) {
+    if (change.time >= (record.field_times[name] ?? 0)) {
+      updatedRecord[name] = value;
+      updatedRecord.field_times[name] = change.time;
+    }
+  }
+  return updatedRecord;
+}
+
+function createTombstone(record: StoredRecord, change: Change): StoredRecord {
+  const deletedAt = Math.max(record.updated_at, change.time);
+  return {
+    ...getForeignKeyFields(change.collection, record),
+    id: record.id,
+    user_id: record.user_id,
+    deleted: true,
+    updated_at: deletedAt,
+    field_times: { deleted: deletedAt },
+    revision: record.revision,
+  };
+}
+
+/**
+ * The conflict rules, run identically by devices and the server: the latest update wins field by
+ * field, a deletion wins over updates, and only a later create revives a deleted record.
+ */
+export function applyChange(
+  record: StoredRecord | undefined,
+  change: Change,
+  userId: string,
+): StoredRecord | undefined {
+  // A change that predates a deletion must not affect the revived record.
+  if (record && change.time < (record.field_times.deleted ?? 0)) return record;
+
+  if (!record || record.deleted) {
+    return change.kind === "create" ? createRecord(change, userId, record) : record;
+  }
+  switch (change.kind) {
+    case "create":
+      return fillEmptyFields(record, change);
+    case "update":
+      return updateFields(record, change);
+    case "delete":
+      return createTombstone(record, change);
+  }
+}
+
+/** Orders a new change after everything its writer has seen of `record`, even on a slow clock. */
+export function orderChangeAfter(change: Change, record: StoredRecord | undefined): Change {
+  return record ? { ...change, time: Math.max(change.time, record.updated_at + 1) } : change;
+}

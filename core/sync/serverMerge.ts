@@ -1,0 +1,70 @@
+import type { SyncRequest } from "@/core/contracts/sync";
+import { formatRecordKey, getParentKey } from "@/core/records/collections";
+import type { CollectionRecord, StoredRecord } from "@/core/records/types";
+
+import { applyChange } from "./applyChange";
+import { parseChange, type Change } from "./changes";
+
+const MAX_WRITER_COUNT = 200;
+
+export type WriterPosition = { id: string; sequence: number };
+export type OutboxEntry = { writer_id: string; sequence: number; change: Change };
+
+/** Drops the entries whose change is invalid. */
+export function parseOutboxEntries(entries: SyncRequest["entries"]): OutboxEntry[] {
+  return entries.flatMap((entry) => {
+    try {
+      return [{ ...entry, change: parseChange(entry.change) }];
+    } catch {
+      return [];
+    }
+  });
+}
+
+/**
+ * Selects the pushed changes that have not been applied yet, and caps times from the future.
+ * A replayed change must be skipped: capped to a later `now`, it would overwrite newer edits.
+ */
+export function selectNewChanges(
+  entries: OutboxEntry[],
+  writers: WriterPosition[],
+  now: number,
+): { changes: Change[]; writers: WriterPosition[] } {
+  const sequenceByWriter = new Map(writers.map(({ id, sequence }) => [id, sequence]));
+  const changes: Change[] = [];
+  for (const { writer_id, sequence, change } of entries) {
+    if (sequence <= (sequenceByWriter.get(writer_id) ?? 0)) continue;
+    sequenceByWriter.set(writer_id, sequence);
+    changes.push({ ...change, time: Math.min(change.time, now) });
+  }
+  const allWriters = Array.from(sequenceByWriter, ([id, sequence]) => ({ id, sequence }));
+  return { changes, writers: allWriters.slice(-MAX_WRITER_COUNT) };
+}
+
+/**
+ * Returns the records to write, numbered after `lastRevision`. A record whose change lost is
+ * written too, so that the losing device downloads the winning version.
+ */
+export function mergeChanges(
+  userId: string,
+  changes: Change[],
+  storedRecords: ReadonlyMap<string, StoredRecord>,
+  lastRevision: number,
+): CollectionRecord[] {
+  const mergedRecords = new Map<string, CollectionRecord>();
+  const getRecord = (key: string): StoredRecord | undefined =>
+    mergedRecords.get(key)?.record ?? storedRecords.get(key);
+
+  for (const change of changes) {
+    const parentKey = getParentKey(change.collection, change.fields);
+    if (parentKey && getRecord(formatRecordKey(parentKey))?.deleted) continue;
+
+    const key = formatRecordKey(change);
+    const record = applyChange(getRecord(key), change, userId);
+    if (record) mergedRecords.set(key, { collection: change.collection, record });
+  }
+  return Array.from(mergedRecords.values(), ({ collection, record }, index) => ({
+    collection,
+    record: { ...record, revision: lastRevision + index + 1 },
+  }));
+}

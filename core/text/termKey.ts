@@ -1,0 +1,25 @@
+import type { LanguageCode } from "@/core/languages";
+
+// Format characters (soft hyphen, joiners, direction marks) and the Arabic tatweel only affect layout.
+const LAYOUT_CHARACTERS = /[\p{Cf}\u0640]/gu;
+const APOSTROPHES = /[\u2018\u2019\u02BC]/g;
+const TYPOGRAPHIC_HYPHEN = /\u2010/g;
+const RUSSIAN_STRESS_MARKS = /[\u0300\u0301]/g;
+
+function applyLanguageRules(term: string, lang: LanguageCode): string {
+  if (lang === "tr") return term.replaceAll("İ", "i").replaceAll("I", "ı");
+  if (lang === "ru") return term.normalize("NFD").replace(RUSSIAN_STRESS_MARKS, "");
+  return term;
+}
+
+/** Returns a key that is equal for two spellings of the same term. Word ids derive from it. */
+export function termKey(term: string, lang: LanguageCode): string {
+  const normalizedTerm = term
+    .replace(LAYOUT_CHARACTERS, "")
+    .normalize("NFKC")
+    .replace(APOSTROPHES, "'")
+    .replace(TYPOGRAPHIC_HYPHEN, "-")
+    .replace(/\s+/g, " ")
+    .trim();
+  return applyLanguageRules(normalizedTerm, lang).toLowerCase().normalize("NFC");
+}
