@@ -1,0 +1,3 @@
+export function createAccountFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

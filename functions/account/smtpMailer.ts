@@ -1,0 +1,3 @@
+export function createSmtpMailer(..._services: unknown[]): Record<string, never> {
+  return {};
+}

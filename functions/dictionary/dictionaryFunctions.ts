@@ -1,0 +1,3 @@
+export function createDictionaryFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

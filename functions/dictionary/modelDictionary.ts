@@ -1,0 +1,3 @@
+export function createModelDictionary(..._services: unknown[]): Record<string, never> {
+  return {};
+}

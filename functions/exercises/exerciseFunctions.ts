@@ -1,0 +1,3 @@
+export function createExerciseFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createModelExerciseGenerator(..._services: unknown[]): Record<string, never> {
+  return {};
+}

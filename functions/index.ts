@@ -1,0 +1,4 @@
+import { createFunctions } from "./createFunctions";
+import { createReleaseServices } from "./releaseServices";
+
+export = createFunctions(createReleaseServices());

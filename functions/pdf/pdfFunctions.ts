@@ -1,0 +1,3 @@
+export function createPdfFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

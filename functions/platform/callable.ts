@@ -1,0 +1,90 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from "firebase-functions/https";
+
+import type {
+  Contract,
+  ContractChunk,
+  ContractInput,
+  ContractOutput,
+} from "@/core/contracts/contract";
+import { AppError } from "@/core/errors";
+
+import { loadAccountState } from "./accountState";
+import { logError } from "./logging";
+
+export type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+type PublicCall<C extends Contract> = {
+  input: ContractInput<C>;
+  request: CallableRequest<unknown>;
+  /** Does nothing if the caller does not stream, or has disconnected. */
+  sendChunk: (chunk: ContractChunk<C>) => void;
+};
+
+export type AuthenticatedCall<C extends Contract> = PublicCall<C> & { userId: string };
+
+function parseInput<C extends Contract>(contract: C, data: unknown): ContractInput<C> {
+  const parsed = contract.input.safeParse(data);
+  if (!parsed.success) {
+    throw new AppError("invalid_input", { field: String(parsed.error.issues[0].path[0] ?? "") });
+  }
+  return parsed.data as ContractInput<C>;
+}
+
+function toHttpsError(functionName: string, error: unknown): HttpsError {
+  if (error instanceof AppError) {
+    const status = error.code === "unauthenticated" ? "unauthenticated" : "failed-precondition";
+    return new HttpsError(status, error.code, { code: error.code, params: error.params });
+  }
+  logError(`Function ${functionName} failed`, error);
+  return new HttpsError("internal", "internal", { code: "internal", params: {} });
+}
+
+async function authenticateCaller({ auth }: CallableRequest<unknown>): Promise<{ userId: string }> {
+  if (!auth) throw new AppError("unauthenticated");
+  const account = await loadAccountState(auth.uid);
+  if (auth.token.auth_time < account.min_auth_time) throw new AppError("session_revoked");
+  return { userId: auth.uid };
+}
+
+function createCallable<C extends Contract, Caller>(
+  contract: C,
+  identifyCaller: (request: CallableRequest<unknown>) => Promise<Caller>,
+  handleCall: (call: PublicCall<C> & Caller) => Promise<ContractOutput<C>>,
+  options: CallableOptions,
+): Callable {
+  const { name, timeoutSeconds } = contract;
+  return onCall({ timeoutSeconds, ...options }, async (request, response) => {
+    try {
+      const caller = await identifyCaller(request);
+      const input = parseInput(contract, request.data);
+      const sendChunk = (chunk: unknown): void => void response?.sendChunk(chunk);
+      return await handleCall({ ...caller, input, request, sendChunk });
+    } catch (error) {
+      throw toHttpsError(name, error);
+    }
+  });
+}
+
+/** Defines a function for signed-in learners. A thrown `AppError` reaches the app as its code. */
+export function defineCallable<C extends Contract>(
+  contract: C,
+  handleCall: (call: AuthenticatedCall<C>) => Promise<ContractOutput<C>>,
+  options: CallableOptions = {},
+): Callable {
+  return createCallable(contract, authenticateCaller, handleCall, options);
+}
+
+/** Defines a function that anyone may call. */
+export function definePublicCallable<C extends Contract>(
+  contract: C,
+  handleCall: (call: PublicCall<C>) => Promise<ContractOutput<C>>,
+  options: CallableOptions = {},
+): Callable {
+  return createCallable(contract, async () => ({}), handleCall, options);
+}

@@ -1,0 +1,51 @@
+import type { Cursors, SyncResponse } from "@/core/contracts/sync";
+import { COLLECTION_NAMES, type CollectionName } from "@/core/records/collections";
+import type { CollectionRecord } from "@/core/records/types";
+import { parseStoredRecord } from "@/core/records/validation";
+import { loadAccountState } from "@/functions/platform/accountState";
+
+import { getCollectionRef } from "./recordQueries";
+
+const DEFAULT_PAGE_SIZE = 1000;
+
+/** Smaller pages for large records keep a response under the 32 MB limit of a function. */
+const PAGE_SIZES: Partial<Record<CollectionName, number>> = {
+  textPages: 100,
+  exerciseSets: 100,
+  messages: 500,
+};
+
+type PulledPage = Omit<SyncResponse, "rejected_count">;
+
+/** Returns the next page of records after `startCursors`. Unchanged collections are not queried. */
+export async function pullRecords(userId: string, startCursors: Cursors): Promise<PulledPage> {
+  const account = await loadAccountState(userId);
+  const cursors = { ...startCursors };
+  const records: CollectionRecord[] = [];
+
+  for (const collection of COLLECTION_NAMES) {
+    const cursor = cursors[collection] ?? 0;
+    const latestRevision = account.collection_revisions[collection] ?? 0;
+    if (latestRevision <= cursor) continue;
+    if (records.length >= DEFAULT_PAGE_SIZE) return { records, cursors, has_more: true };
+
+    const pageSize = PAGE_SIZES[collection] ?? DEFAULT_PAGE_SIZE;
+    const { docs } = await getCollectionRef(userId, collection)
+      .where("revision", ">", cursor)
+      .where("revision", "<=", latestRevision)
+      .orderBy("revision")
+      .limit(pageSize)
+      .get();
+    for (const document of docs) {
+      const record = parseStoredRecord(collection, document.data());
+      if (record) records.push({ collection, record });
+    }
+
+    if (docs.length === pageSize) {
+      cursors[collection] = docs[pageSize - 1].get("revision");
+      return { records, cursors, has_more: true };
+    }
+    cursors[collection] = latestRevision;
+  }
+  return { records, cursors, has_more: false };
+}

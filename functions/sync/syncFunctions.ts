@@ -1,0 +1,26 @@
+import { syncContract, type SyncRequest, type SyncResponse } from "@/core/contracts/sync";
+import { parseOutboxEntries, selectNewChanges } from "@/core/sync/serverMerge";
+import { defineCallable, type Callable } from "@/functions/platform/callable";
+
+import { commitChanges, deleteChildRecords } from "./commitChanges";
+import { pullRecords } from "./pullRecords";
+
+export async function syncRecords(userId: string, request: SyncRequest): Promise<SyncResponse> {
+  const entries = parseOutboxEntries(request.entries);
+  if (entries.length > 0) {
+    await commitChanges(userId, ({ writers }) => selectNewChanges(entries, writers, Date.now()));
+    // Replayed deletions are included, so that a retry completes an interrupted cascade.
+    const deletions = entries.map(({ change }) => change).filter(({ kind }) => kind === "delete");
+    await deleteChildRecords(userId, deletions);
+  }
+  const page = await pullRecords(userId, request.cursors);
+  return { ...page, rejected_count: request.entries.length - entries.length };
+}
+
+export function createSyncFunctions(): Record<string, Callable> {
+  return {
+    sync: defineCallable(syncContract, ({ userId, input }) => syncRecords(userId, input), {
+      memory: "512MiB",
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+export function createTextFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

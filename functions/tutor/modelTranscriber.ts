@@ -1,0 +1,3 @@
+export function createModelTranscriber(..._services: unknown[]): Record<string, never> {
+  return {};
+}

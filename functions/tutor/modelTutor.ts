@@ -1,0 +1,3 @@
+export function createModelTutor(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTutorFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPublicVideoSites(..._services: unknown[]): never[] {
+  return [];
+}

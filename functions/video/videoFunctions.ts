@@ -1,0 +1,3 @@
+export function createVideoFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}
