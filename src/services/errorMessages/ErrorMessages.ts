@@ -1,0 +1,7 @@
+import type { ErrorParams } from "@/core/errors";
+
+/** The learner-facing wording for every code in `Codes`. */
+export type ErrorMessages<Codes extends readonly string[]> = Record<
+  Codes[number],
+  string | ((params: ErrorParams) => string)
+>;

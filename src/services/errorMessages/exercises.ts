@@ -1,0 +1,7 @@
+import type { EXERCISE_ERROR_CODES } from "@/core/contracts/exercises";
+
+import type { ErrorMessages } from "./ErrorMessages";
+
+export const EXERCISE_ERROR_MESSAGES: ErrorMessages<typeof EXERCISE_ERROR_CODES> = {
+  source_too_small: "Add more words first",
+};

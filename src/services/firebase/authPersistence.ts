@@ -1,0 +1,15 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from "firebase/auth";
+
+// The React Native build of the package exports this function, but its type declarations omit it.
+declare module "firebase/auth" {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
+
+export function createAuthPersistence(): Persistence {
+  return getReactNativePersistence(createAsyncStorage("verbena-auth"));
+}
