@@ -1,0 +1,50 @@
+import { useQuery } from "@tanstack/react-query";
+import type { User } from "firebase/auth";
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+
+import { StartupErrorScreen } from "@/src/components/startup/StartupErrorScreen";
+import { StartupScreen } from "@/src/components/startup/StartupScreen";
+import { useIsAppActive } from "@/src/hooks/useIsAppActive";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
+import { useServices } from "@/src/hooks/useServices";
+import { SessionContext, type Session } from "@/src/hooks/useSession";
+import { SyncEngine } from "@/src/services/SyncEngine";
+import { openAccountStore } from "@/src/storage/accountStore";
+
+/** Opens the account's store, and keeps it syncing while the app is active and online. */
+export function SessionProvider({
+  user,
+  children,
+}: PropsWithChildren<{ user: User }>): ReactElement {
+  const { api } = useServices();
+  const isOnline = useIsOnline();
+  const isAppActive = useIsAppActive();
+
+  const {
+    data: session,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ["session"],
+    queryFn: async (): Promise<Session> => {
+      const store = await openAccountStore(user.uid);
+      return { user, store, syncEngine: new SyncEngine(store, api) };
+    },
+    structuralSharing: false,
+  });
+
+  useEffect(() => {
+    if (!session || !isOnline) return;
+    if (!isAppActive) {
+      // Pushes what is waiting before the system suspends the app.
+      if (session.store.getUnsentChangeCount() > 0) session.syncEngine.requestSync();
+      return;
+    }
+    session.syncEngine.start();
+    return () => session.syncEngine.stop();
+  }, [session, isOnline, isAppActive]);
+
+  if (error) return <StartupErrorScreen error={error} onRetry={() => refetch()} />;
+  if (!session) return <StartupScreen />;
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

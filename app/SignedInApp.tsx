@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { AccountGuard } from "@/src/components/account/AccountGuard";
+import { ChatQueueProvider } from "@/src/components/chat/ChatQueueProvider";
+import { MediaCleanupTask } from "@/src/components/import/pdf/MediaCleanupTask";
+import { OnboardingScreen } from "@/src/components/onboarding/OnboardingScreen";
+import { ReminderTask } from "@/src/components/settings/ReminderTask";
+import { FirstSyncScreen } from "@/src/components/startup/FirstSyncScreen";
+import { MeaningBackfillTask } from "@/src/components/words/MeaningBackfillTask";
+import { useStoreSelector } from "@/src/hooks/useRecords";
+import { useSyncStatus } from "@/src/hooks/useSession";
+import { ThemeProvider } from "@/src/theme/ThemeProvider";
+
+import { SIGNED_IN_ROUTES } from "./routes/signedInRoutes";
+import { StackNavigator } from "./StackNavigator";
+
+export function SignedInApp(): ReactElement {
+  const targetLang = useStoreSelector((store) => store.getRecords("profiles").at(0)?.target_lang);
+
+  return (
+    <ThemeProvider lang={targetLang}>
+      <AccountGuard>
+        {targetLang ? (
+          <ChatQueueProvider>
+            <StackNavigator routes={SIGNED_IN_ROUTES}>
+              <ReminderTask />
+              <MeaningBackfillTask />
+              <MediaCleanupTask />
+            </StackNavigator>
+          </ChatQueueProvider>
+        ) : (
+          <ProfileSetup />
+        )}
+      </AccountGuard>
+    </ThemeProvider>
+  );
+}
+
+/** Only the server knows whether another device has already created the profile. */
+function ProfileSetup(): ReactElement {
+  const { hasReachedServer } = useSyncStatus();
+  return hasReachedServer ? <OnboardingScreen /> : <FirstSyncScreen />;
+}

@@ -1,0 +1,3 @@
+export function MediaCleanupTask(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PdfImportForm(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VideoImportForm(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderTask(): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from "react";
+
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { Screen } from "@/src/components/ui/Screen";
+import { getErrorMessage } from "@/src/services/errorMessages/getErrorMessage";
+
+type StartupErrorScreenProps = PropsWithChildren<{ error: unknown; onRetry: () => void }>;
+
+export function StartupErrorScreen({
+  error,
+  onRetry,
+  children,
+}: StartupErrorScreenProps): ReactElement {
+  return (
+    <Screen>
+      <EmptyState
+        icon="exclamation-triangle"
+        title="That didn't load"
+        message={getErrorMessage(error)}
+      >
+        <Button label="Try again" onPress={onRetry} />
+        {children}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, type IconName } from "./Icon";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
+
+export type MenuAction = {
+  label: string;
+  description?: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+};
+
+type MenuSheetProps = { title: string; actions: MenuAction[]; onClose: () => void };
+
+/** Closes itself before it runs the chosen action. */
+export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} hasRows onClose={onClose}>
+      {actions.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          titleColor={isDestructive ? "bad" : "text"}
+          subtitle={description}
+          disabled={isDisabled}
+          leading={
+            <View style={styles.icon}>
+              <Icon name={icon} size={18} color={isDestructive ? "bad" : "ink"} />
+            </View>
+          }
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { width: 28, alignItems: "center" },
+});

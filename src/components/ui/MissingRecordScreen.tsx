@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import { useSyncStatus } from "@/src/hooks/useSession";
+
+import { EmptyState } from "./EmptyState";
+import { Header } from "./Header";
+import { LoadingState } from "./LoadingState";
+import { Screen } from "./Screen";
+
+/** Shown for a link to a record that was deleted, or that the first sync has not delivered yet. */
+export function MissingRecordScreen({ recordName }: { recordName: string }): ReactElement {
+  const { isSyncing, lastSyncedAt } = useSyncStatus();
+  return (
+    <Screen>
+      <Header />
+      {isSyncing && lastSyncedAt === null ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="search"
+          title={`This ${recordName} isn't here`}
+          message="It may have been deleted. Go back to pick another."
+        />
+      )}
+    </Screen>
+  );
+}

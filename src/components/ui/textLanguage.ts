@@ -1,0 +1,16 @@
+import { Platform, type TextStyle } from "react-native";
+
+import { isRightToLeft } from "@/core/languages";
+
+const RIGHT_TO_LEFT_STYLE: TextStyle = { writingDirection: "rtl", textAlign: "right" };
+
+export function getLanguageProps(lang: string | undefined): {
+  lang?: string;
+  accessibilityLanguage?: string;
+} {
+  return Platform.OS === "web" ? { lang } : { accessibilityLanguage: lang };
+}
+
+export function getDirectionStyle(lang: string | undefined): TextStyle | undefined {
+  return lang && isRightToLeft(lang) ? RIGHT_TO_LEFT_STYLE : undefined;
+}

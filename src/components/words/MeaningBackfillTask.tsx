@@ -1,0 +1,3 @@
+export function MeaningBackfillTask(): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import type { KeyboardShortcuts } from "./useKeyboardShortcuts";
+
+function isHandledByTarget({ target, key }: KeyboardEvent): boolean {
+  if (!(target instanceof Element)) return false;
+  if (target.closest("input, textarea, [role=slider], [aria-modal=true]")) return true;
+  return (key === "Enter" || key === " ") && target.closest("button, [role=button]") !== null;
+}
+
+export function useKeyboardShortcuts(shortcuts: KeyboardShortcuts): void {
+  const navigation = useNavigation();
+
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    const shortcut = shortcuts[event.key];
+    const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
+    if (!shortcut || hasModifier || !navigation.isFocused() || isHandledByTarget(event)) return;
+    event.preventDefault();
+    shortcut();
+  });
+
+  useEffect(() => {
+    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
+    document.addEventListener("keydown", listener);
+    return () => document.removeEventListener("keydown", listener);
+  }, []);
+}

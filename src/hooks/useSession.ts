@@ -1,0 +1,21 @@
+import type { User } from "firebase/auth";
+import { createContext, use, useSyncExternalStore } from "react";
+
+import type { SyncEngine, SyncStatus } from "@/src/services/SyncEngine";
+import type { RecordStore } from "@/src/storage/RecordStore";
+
+/** What exists while a learner is signed in. */
+export type Session = { user: User; store: RecordStore; syncEngine: SyncEngine };
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) throw new Error("useSession requires a SessionContext provider");
+  return session;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { syncEngine } = useSession();
+  return useSyncExternalStore(syncEngine.subscribe, () => syncEngine.getStatus());
+}

@@ -1,0 +1,9 @@
+export const SCREEN_MARGIN = 20;
+export const CARD_PADDING = 18;
+export const CARD_RADIUS = 14;
+export const SHEET_RADIUS = 24;
+export const BUTTON_HEIGHT = 52;
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 640;
+export const ANIMATION_DURATION_MS = 200;
+export const CARD_SHADOW = "0 1px 2px rgba(20, 16, 40, 0.08)";

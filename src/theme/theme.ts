@@ -1,0 +1,46 @@
+import type { LanguageCode } from "@/core/languages";
+import type { ReaderTheme } from "@/core/records/library";
+
+import {
+  BRAND_ACCENT,
+  DARK_COLORS,
+  LANGUAGE_ACCENTS,
+  LIGHT_COLORS,
+  READER_COLORS,
+  type BaseColors,
+} from "./palette";
+
+export type ThemeOptions = {
+  isSystemDark: boolean;
+  /** Selects the accent colour; the brand violet when absent. */
+  lang?: LanguageCode;
+  /** Overrides the system's light or dark mode. */
+  readerTheme?: ReaderTheme;
+};
+
+export type Colors = BaseColors &
+  Record<"fill" | "onFill" | "tint" | "ink" | "graphic" | "scrim", string>;
+export type ColorName = keyof Colors;
+
+export type Theme = ThemeOptions & { isDark: boolean; colors: Colors };
+
+export function createTheme(options: ThemeOptions): Theme {
+  const { isSystemDark, lang, readerTheme } = options;
+  const isDark = readerTheme ? readerTheme === "dark" : isSystemDark;
+  const systemColors = isSystemDark ? DARK_COLORS : LIGHT_COLORS;
+  const accent = lang ? LANGUAGE_ACCENTS[lang] : BRAND_ACCENT;
+  return {
+    ...options,
+    isDark,
+    colors: {
+      ...(readerTheme ? READER_COLORS[readerTheme] : systemColors),
+      fill: accent.fill,
+      onFill: "#ffffff",
+      tint: isDark ? accent.tintDark : accent.tint,
+      ink: isDark ? accent.inkDark : accent.ink,
+      // For bars, petals and outlines, where `fill` lacks contrast against a dark surface.
+      graphic: isDark ? accent.inkDark : accent.fill,
+      scrim: "rgba(14, 12, 20, 0.45)",
+    },
+  };
+}
