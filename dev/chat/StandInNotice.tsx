@@ -1,0 +1,3 @@
+export function StandInNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createStandInDictionary(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createStandInExerciseGenerator(..._services: unknown[]): Record<string, never> {
+  return {};
+}

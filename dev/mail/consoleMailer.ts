@@ -1,0 +1,3 @@
+export function createConsoleMailer(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createLocalMediaStore(): undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function createLocalSubscriptions(..._services: unknown[]): undefined {
+  return undefined;
+}

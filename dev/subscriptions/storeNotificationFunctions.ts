@@ -1,0 +1,3 @@
+export function createStoreNotificationFunctions(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createStandInTranscriber(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createStandInTutor(..._services: unknown[]): Record<string, never> {
+  return {};
+}

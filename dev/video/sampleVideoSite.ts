@@ -1,0 +1,3 @@
+export function createSampleVideoSite(..._services: unknown[]): Record<string, never> {
+  return {};
+}

@@ -1,0 +1,33 @@
+const ESM_PACKAGES = "firebase|@firebase|uuid|p-queue|p-timeout|@shopify/flash-list";
+
+/** Runs the component tests under a phone preset, so that the native files are the ones loaded. */
+function createProject(platform) {
+  const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
+  const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
+  const [transformer, transformOptions] = transform["\\.[jt]sx?$"];
+  const platformTransform = [
+    transformer,
+    { ...transformOptions, caller: { ...transformOptions.caller, platform } },
+  ];
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/components"],
+    testMatch: ["**/*.test.ts?(x)"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/components/support/nativeModuleMocks.ts",
+    ],
+    transform: { "\\.[jt]sx?$": platformTransform, "\\.mjs$": platformTransform },
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 60_000,
+  watchman: false,
+};
