@@ -6,6 +6,7 @@ import { CHAT_ROUTES } from "./chatRoutes";
 import { EXERCISE_ROUTES } from "./exerciseRoutes";
 import { LESSON_ROUTES } from "./lessonRoutes";
 import { LIBRARY_ROUTES } from "./libraryRoutes";
+import { PDF_ROUTES } from "./pdfRoutes";
 import { READER_ROUTES } from "./readerRoutes";
 import { REVIEW_ROUTES } from "./reviewRoutes";
 import { WORD_ROUTES } from "./wordRoutes";
@@ -20,6 +21,7 @@ export const SIGNED_IN_ROUTES: RouteDefinition[] = [
   ...CHAT_ROUTES,
   ...LIBRARY_ROUTES,
   ...READER_ROUTES,
+  ...PDF_ROUTES,
   ...LESSON_ROUTES,
   ...WORD_ROUTES,
   ...REVIEW_ROUTES,

@@ -1,6 +1,4 @@
 import type { LanguageCode } from "@/core/languages";
-import type { ReaderTheme } from "@/core/records/library";
-
 import {
   BRAND_ACCENT,
   DARK_COLORS,
@@ -8,7 +6,9 @@ import {
   LIGHT_COLORS,
   READER_COLORS,
   type BaseColors,
-} from "./palette";
+} from "@/core/palette";
+import type { ReaderTheme } from "@/core/records/library";
+
 
 export type ThemeOptions = {
   isSystemDark: boolean;

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen } from "@/src/components/ui/Screen";
-import { getErrorMessage } from "@/src/services/errorMessages/getErrorMessage";
 
 type StartupErrorScreenProps = PropsWithChildren<{ error: unknown; onRetry: () => void }>;
 

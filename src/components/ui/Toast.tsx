@@ -10,8 +10,8 @@ import {
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import { ToastControlsContext, type ToastAction, type ToastControls } from "@/src/hooks/useToast";
-import { getErrorMessage } from "@/src/services/errorMessages/getErrorMessage";
 import { CARD_RADIUS, MIN_TOUCH_SIZE, SCREEN_MARGIN } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
