@@ -1,0 +1,84 @@
+import { z } from "zod";
+
+import { AppError } from "@/core/errors";
+import { createId } from "@/src/storage/ids";
+import type { LocalValue } from "@/src/storage/localValues";
+import type { RecordStore } from "@/src/storage/RecordStore";
+
+import { openRecordingFiles, type EncodedAudio } from "./recordingFiles";
+
+const recordingEntrySchema = z.object({
+  /** The file name, which is also the `audio_url` of the spoken turn. */
+  name: z.string(),
+  conversationId: z.string(),
+  durationMs: z.int(),
+});
+type RecordingEntry = z.infer<typeof recordingEntrySchema>;
+
+export type RecordingContent = EncodedAudio & { durationMs: number };
+
+const RECORDING_INDEX: LocalValue<RecordingEntry[]> = {
+  key: "recordings",
+  schema: z.array(recordingEntrySchema),
+  defaultValue: [],
+};
+
+function findEntry(store: RecordStore, name: string): RecordingEntry | undefined {
+  return store.getLocalValue(RECORDING_INDEX).find((entry) => entry.name === name);
+}
+
+/** Moves the recorder's temporary file at `uri` to permanent storage, and returns its name. */
+export async function saveRecording(
+  store: RecordStore,
+  conversationId: string,
+  { uri, durationMs }: { uri: string; durationMs: number },
+): Promise<string> {
+  const entry = { name: createId(), conversationId, durationMs };
+  try {
+    await openRecordingFiles(store.userId).save(entry.name, uri);
+  } catch (cause) {
+    throw new AppError("storage_write_failed", {}, { cause });
+  }
+  await store.write((transaction) =>
+    transaction.setLocalValue(RECORDING_INDEX, [...store.getLocalValue(RECORDING_INDEX), entry]),
+  );
+  return entry.name;
+}
+
+/** Resolves to undefined when the recording is not on this device. */
+export async function readRecording(
+  store: RecordStore,
+  name: string,
+): Promise<RecordingContent | undefined> {
+  const entry = findEntry(store, name);
+  if (!entry) return undefined;
+  return { ...(await openRecordingFiles(store.userId).read(name)), durationMs: entry.durationMs };
+}
+
+/** Resolves to undefined when the recording is not on this device. */
+export async function getRecordingUri(
+  store: RecordStore,
+  name: string,
+): Promise<string | undefined> {
+  return findEntry(store, name) && openRecordingFiles(store.userId).getUri(name);
+}
+
+export async function deleteRecording(store: RecordStore, name: string): Promise<void> {
+  await openRecordingFiles(store.userId).delete(name);
+  await store.write((transaction) => {
+    const entries = store.getLocalValue(RECORDING_INDEX).filter((entry) => entry.name !== name);
+    transaction.setLocalValue(RECORDING_INDEX, entries);
+  });
+}
+
+/** Deletes the recordings whose conversation was deleted, on this device or on another. */
+export async function deleteOrphanedRecordings(store: RecordStore): Promise<void> {
+  for (const { name, conversationId } of store.getLocalValue(RECORDING_INDEX)) {
+    if (!store.getRecord("conversations", conversationId)) await deleteRecording(store, name);
+  }
+}
+
+/** For sign-out and account deletion, where `store.clear()` removes the index. */
+export function deleteAllRecordings(store: RecordStore): Promise<void> {
+  return openRecordingFiles(store.userId).deleteAll();
+}
