@@ -26,7 +26,7 @@ service cloud.firestore {
           'source_conversation_id', 'box', 'score', 'starred', 'due_at', 'reviews', 'lapses',
           'created_at'],
         'exerciseSets': ['lang', 'source_kind', 'source_id', 'types', 'items', 'created_at'],
-        'exerciseAttempts': ['set_id', 'correct', 'total', 'finished_at']
+        'exerciseAttempts': ['set_id', 'correct', 'total', 'misses', 'finished_at']
       };
     }
 

@@ -45,7 +45,9 @@ function toHttpsError(functionName: string, error: unknown): HttpsError {
   return new HttpsError("internal", "internal", { code: "internal", params: {} });
 }
 
-async function authenticateCaller({ auth }: CallableRequest<unknown>): Promise<{ userId: string }> {
+export async function authenticateCaller({
+  auth,
+}: CallableRequest<unknown>): Promise<{ userId: string }> {
   if (!auth) throw new AppError("unauthenticated");
   const account = await loadAccountState(auth.uid);
   if (auth.token.auth_time < account.min_auth_time) throw new AppError("session_revoked");

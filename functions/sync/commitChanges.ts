@@ -1,7 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { GrpcStatus } from "firebase-admin/firestore";
-
 import {
   formatRecordKey,
   getChildLinks,
@@ -17,7 +15,7 @@ import {
   loadAccountState,
   type AccountState,
 } from "@/functions/platform/accountState";
-import { getDatabase } from "@/functions/platform/firebase";
+import { getDatabase, isWriteConflict } from "@/functions/platform/firebase";
 
 import { getCollectionRef } from "./recordQueries";
 
@@ -74,15 +72,6 @@ async function commitPlan(
   }
   await batch.commit();
   return records;
-}
-
-function isWriteConflict(error: unknown): boolean {
-  const conflictCodes: unknown[] = [
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.ABORTED,
-  ];
-  return error instanceof Error && "code" in error && conflictCodes.includes(error.code);
 }
 
 /**

@@ -17,9 +17,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   SignIn: undefined;
-  CreateAccount: undefined;
-  ForgotPassword: undefined;
-  SignInCode: undefined;
+  CreateAccount: { email?: string } | undefined;
+  ForgotPassword: { email?: string } | undefined;
+  SignInCode: { email: string };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewConversation: { itemId?: string } | undefined;
