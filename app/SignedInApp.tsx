@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { AccountGuard } from "@/src/components/account/AccountGuard";
 import { ChatQueueProvider } from "@/src/components/chat/ChatQueueProvider";
 import { MediaCleanupTask } from "@/src/components/import/pdf/MediaCleanupTask";
+import { TokenizationTask } from "@/src/components/import/text/TokenizationTask";
 import { OnboardingScreen } from "@/src/components/onboarding/OnboardingScreen";
 import { ReminderTask } from "@/src/components/settings/ReminderTask";
 import { FirstSyncScreen } from "@/src/components/startup/FirstSyncScreen";
@@ -26,6 +27,7 @@ export function SignedInApp(): ReactElement {
               <ReminderTask />
               <MeaningBackfillTask />
               <MediaCleanupTask />
+              <TokenizationTask />
             </StackNavigator>
           </ChatQueueProvider>
         ) : (

@@ -1,12 +1,110 @@
-import type { ReactElement } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { ITEM_KIND_LABELS, sortItemsByRecency } from "@/core/library/items";
+import { ITEM_KINDS, type ItemKind } from "@/core/records/library";
+import type { LibraryItem } from "@/core/records/types";
+import { Button } from "@/src/components/ui/Button";
+import { Chip } from "@/src/components/ui/Chip";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { Screen } from "@/src/components/ui/Screen";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { TabHeader } from "@/src/components/ui/TabHeader";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
+import { useRecords } from "@/src/hooks/useRecords";
+import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+import { SCREEN_MARGIN } from "@/src/theme/metrics";
+
+import { ItemCard } from "./ItemCard";
+import { ITEM_KIND_ICONS } from "./itemKindIcons";
+import { ItemMenu } from "./ItemMenu";
+import { useLibraryPolling } from "./useLibraryPolling";
+
+const EMPTY_STATES: Record<ItemKind | "all", { title: string; message: string }> = {
+  all: {
+    title: "Your library is empty",
+    message: "Bring a video link, a PDF or any text, and tap the words you want to learn.",
+  },
+  video: {
+    title: "No videos yet",
+    message: "Paste a YouTube or PeerTube link, and study it line by line.",
+  },
+  pdf: { title: "No PDFs yet", message: "Pick a book or an article, and read it page by page." },
+  text: { title: "No texts yet", message: "Paste a story, an article or a song." },
+};
 
 export function LibraryScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const allItems = useRecords("libraryItems");
+  const [selectedKind, setSelectedKind] = useState<ItemKind>();
+  const [menuItem, setMenuItem] = useState<LibraryItem>();
+  useLibraryPolling();
+
+  const items = sortItemsByRecency(allItems).filter(
+    ({ kind }) => !selectedKind || kind === selectedKind,
+  );
+
   return (
     <Screen>
-      <TabHeader title="Library" />
+      <TabHeader title="Library">
+        <Button
+          label="Import"
+          icon="plus"
+          isCompact
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("Import", selectedKind && { kind: selectedKind })}
+        />
+      </TabHeader>
+      <View style={styles.controls}>
+        <View role="tablist" style={styles.tabs}>
+          <Chip
+            role="tab"
+            label="All"
+            isSelected={!selectedKind}
+            onPress={() => setSelectedKind(undefined)}
+          />
+          {ITEM_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              role="tab"
+              label={ITEM_KIND_LABELS[kind]}
+              isSelected={kind === selectedKind}
+              onPress={() => setSelectedKind(kind)}
+            />
+          ))}
+        </View>
+        <OfflineBanner message="Everything here still opens. Importing needs a connection." />
+      </View>
+      {items.length === 0 ? (
+        <ScrollContent>
+          <EmptyState
+            icon={selectedKind ? ITEM_KIND_ICONS[selectedKind] : "book-open"}
+            {...EMPTY_STATES[selectedKind ?? "all"]}
+          />
+        </ScrollContent>
+      ) : (
+        <FlashList
+          key={selectedKind}
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <ItemCard item={item} onOpenMenu={setMenuItem} />
+            </View>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {menuItem && <ItemMenu item={menuItem} onClose={() => setMenuItem(undefined)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
+  tabs: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+  item: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});

@@ -14,27 +14,43 @@ export type MenuAction = {
   onPress: () => void;
 };
 
+export function MenuRow({
+  label,
+  description,
+  icon,
+  isDestructive,
+  isDisabled,
+  onPress,
+}: MenuAction): ReactElement {
+  return (
+    <ListRow
+      title={label}
+      titleColor={isDestructive ? "bad" : "text"}
+      subtitle={description}
+      disabled={isDisabled}
+      leading={
+        <View style={styles.icon}>
+          <Icon name={icon} size={18} color={isDestructive ? "bad" : "ink"} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 type MenuSheetProps = { title: string; actions: MenuAction[]; onClose: () => void };
 
 /** Closes itself before it runs the chosen action. */
 export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
   return (
     <Sheet title={title} hasRows onClose={onClose}>
-      {actions.map(({ label, description, icon, isDestructive, isDisabled, onPress }) => (
-        <ListRow
-          key={label}
-          title={label}
-          titleColor={isDestructive ? "bad" : "text"}
-          subtitle={description}
-          disabled={isDisabled}
-          leading={
-            <View style={styles.icon}>
-              <Icon name={icon} size={18} color={isDestructive ? "bad" : "ink"} />
-            </View>
-          }
+      {actions.map((action) => (
+        <MenuRow
+          key={action.label}
+          {...action}
           onPress={() => {
             onClose();
-            onPress();
+            action.onPress();
           }}
         />
       ))}

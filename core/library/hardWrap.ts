@@ -1,0 +1,61 @@
+// Wrap widths in columns. Shorter lines are verse or lists; longer ones are whole paragraphs.
+const MIN_WRAP_WIDTH = 30;
+const MAX_WRAP_WIDTH = 140;
+const MAX_VERSE_WIDTH = 56;
+/** Text copied from a proportional font is not wrapped at an exact column. */
+const FULL_LINE_RATIO = 0.85;
+
+const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
+const UNSPACED_CHARACTER = /[\u2E80-\u30FF\u3400-\u9FFF\uFF01-\uFF60]/;
+const SENTENCE_END = /[.!?…:。！？؟।」』]["'”’»«)]*$/;
+const PUNCTUATION_END = /(?!-)\p{P}$/u;
+const UPPERCASE_START = /^\P{L}*\p{Lu}/u;
+const DIALOGUE_START = /^(?:[—–"“„«»‘「『]|[\p{L}\p{M} ]{1,20}[:：])/u;
+const LIST_ITEM_START = /^(?:[-*•] |\d{1,2}[.)] )/;
+const HYPHENATED_END = /\p{L}-$/u;
+
+/** Returns the width of `text` in columns, where a CJK character takes two. */
+export function measureWidth(text: string): number {
+  return text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
+}
+
+function isVerse(lines: string[], width: number): boolean {
+  const areAllCapitalized = lines.every((line) => UPPERCASE_START.test(line));
+  if (width > MAX_VERSE_WIDTH) return areAllCapitalized && lines.length >= 4;
+
+  const brokenLines = lines.slice(0, -1);
+  const punctuatedCount = brokenLines.filter((line) => PUNCTUATION_END.test(line)).length;
+  return areAllCapitalized || punctuatedCount * 2 >= brokenLines.length;
+}
+
+/** A break is a wrap if the next word would not have fitted, and nothing new starts after it. */
+function isWrapBreak(line: string, nextLine: string, width: number): boolean {
+  if (LIST_ITEM_START.test(nextLine)) return false;
+  if (SENTENCE_END.test(line) && DIALOGUE_START.test(nextLine)) return false;
+
+  const nextWord = UNSPACED_CHARACTER.test(nextLine[0]) ? nextLine[0] : nextLine.split(" ", 1)[0];
+  return measureWidth(`${line} ${nextWord}`) > width * FULL_LINE_RATIO;
+}
+
+/** Returns `line` with the ending that connects it to `nextLine` in flowing text. */
+function removeWrapBreak(line: string, nextLine: string): string {
+  if (HYPHENATED_END.test(line)) return /^\p{Ll}/u.test(nextLine) ? line.slice(0, -1) : line;
+  return UNSPACED_CHARACTER.test(line.slice(-1) + nextLine[0]) ? line : `${line} `;
+}
+
+/** Joins a block of non-empty lines into prose. Verse, lists and dialogue keep their line breaks. */
+export function unwrapLines(lines: string[]): string {
+  const width = lines.reduce((maximum, line) => Math.max(maximum, measureWidth(line)), 0);
+  if (width > MAX_WRAP_WIDTH) return lines.join("\n\n");
+
+  const hasOnlyWholeSentences = lines.slice(0, -1).every((line) => SENTENCE_END.test(line));
+  if (width < MIN_WRAP_WIDTH || hasOnlyWholeSentences || isVerse(lines, width))
+    return lines.join("\n");
+
+  const connectedLines = lines.map((line, index) => {
+    const nextLine = lines.at(index + 1);
+    if (nextLine === undefined) return line;
+    return isWrapBreak(line, nextLine, width) ? removeWrapBreak(line, nextLine) : `${line}\n`;
+  });
+  return connectedLines.join("");
+}
