@@ -16,3 +16,7 @@ export function findRanges(text: string, pattern: RegExp): TextRange[] {
     end: match.index + match[0].length,
   }));
 }
+
+export function containsOffset(range: TextRange, offset: number): boolean {
+  return range.start <= offset && offset < range.end;
+}

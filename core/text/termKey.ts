@@ -5,6 +5,7 @@ const LAYOUT_CHARACTERS = /[\p{Cf}\u0640]/gu;
 const APOSTROPHES = /[\u2018\u2019\u02BC]/g;
 const TYPOGRAPHIC_HYPHEN = /\u2010/g;
 const RUSSIAN_STRESS_MARKS = /[\u0300\u0301]/g;
+const LOWERCASE_LATIN_WORD = /^[a-zß-öø-ÿ]+$/;
 
 function applyLanguageRules(term: string, lang: LanguageCode): string {
   if (lang === "tr") return term.replaceAll("İ", "i").replaceAll("I", "ı");
@@ -14,6 +15,9 @@ function applyLanguageRules(term: string, lang: LanguageCode): string {
 
 /** Returns a key that is equal for two spellings of the same term. Word ids derive from it. */
 export function termKey(term: string, lang: LanguageCode): string {
+  // Most words of a page are already their own key, and normalization is slow on Hermes.
+  if (LOWERCASE_LATIN_WORD.test(term)) return term;
+
   const normalizedTerm = term
     .replace(LAYOUT_CHARACTERS, "")
     .normalize("NFKC")

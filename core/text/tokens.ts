@@ -1,6 +1,6 @@
 import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
 
-import { findRanges, sliceRange, type TextRange } from "./ranges";
+import { areRangesOverlapping, findRanges, sliceRange, type TextRange } from "./ranges";
 
 /** A tappable word. Spaces, punctuation, emoji and bare numbers are not tokens. */
 export type Token = TextRange & {
@@ -64,4 +64,23 @@ export function getTokens(text: string, lang: LanguageCode, encodedTokens: strin
   return findRanges(text, LANGUAGE_PATTERNS[lang] ?? DEFAULT_PATTERN).filter((range) =>
     hasLetter(sliceRange(text, range)),
   );
+}
+
+/** A text with what is needed to find its words. */
+export type TokenizedText = { text: string; lang: LanguageCode; encodedTokens: string | null };
+
+/** Returns the words in `range`, with offsets into the whole text. */
+export function getTokensInRange(
+  { text, lang, encodedTokens }: TokenizedText,
+  range: TextRange,
+): Token[] {
+  if (encodedTokens) {
+    return getTokens(text, lang, encodedTokens).filter((token) =>
+      areRangesOverlapping(token, range),
+    );
+  }
+  return getTokens(sliceRange(text, range), lang, null).map(({ start, end }) => ({
+    start: range.start + start,
+    end: range.start + end,
+  }));
 }

@@ -1,0 +1,83 @@
+import { useRef, useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Button } from "@/src/components/ui/Button";
+import { Divider } from "@/src/components/ui/Divider";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { SpeakButton } from "@/src/components/ui/SpeakButton";
+import { StarButton } from "@/src/components/words/StarButton";
+import { TermHeading } from "@/src/components/words/TermHeading";
+import { useRecord } from "@/src/hooks/useRecords";
+import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+import { SCREEN_MARGIN } from "@/src/theme/metrics";
+
+import { MeaningSection } from "./MeaningSection";
+import { SaveStatusRow } from "./SaveStatusRow";
+import { SelectionSteps } from "./SelectionSteps";
+import { SentenceCard } from "./SentenceCard";
+import { useSelectedMeaning } from "./useSelectedMeaning";
+import type { SelectedWord, WordSelection } from "./WordSelection";
+
+type WordSheetContentProps = { selection: WordSelection; selectedWord: SelectedWord };
+
+export function WordSheetContent({ selection, selectedWord }: WordSheetContentProps): ReactElement {
+  const { passage, range, term, reading, example, wordId } = selectedWord;
+  const { lang } = passage;
+  const navigation = useAppNavigation();
+  const scrollView = useRef<ScrollView>(null);
+  const savedWord = useRecord("words", wordId);
+  const lookup = useSelectedMeaning(selectedWord, savedWord);
+  const meaning = lookup.status === "found" ? lookup.meaning : undefined;
+  const [translatedSentence, setTranslatedSentence] = useState<string | null>(null);
+  const isSentenceShown = translatedSentence === example;
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={styles.details}
+        onContentSizeChange={() => isSentenceShown && scrollView.current?.scrollToEnd()}
+      >
+        <View style={styles.row}>
+          <TermHeading word={{ ...meaning, term, lang, reading: reading ?? meaning?.reading }} />
+          <SpeakButton text={term} lang={lang} isTinted />
+          {savedWord && <StarButton word={savedWord} />}
+        </View>
+        <MeaningSection
+          lookup={lookup}
+          onAddMeaning={savedWord && (() => navigation.navigate("EditWord", { wordId }))}
+        />
+        {isSentenceShown && <SentenceCard sentence={example} lang={lang} />}
+      </ScrollView>
+
+      {/* The controls are anchored to the bottom, so they stay put while the meaning loads. */}
+      <View style={styles.controls}>
+        <SelectionSteps
+          passage={passage}
+          range={range}
+          onResize={(next) => selection.resize(next)}
+        />
+        <Divider />
+        <SaveStatusRow selection={selection} savedWord={savedWord} />
+        <View style={styles.row}>
+          <Button
+            label={isSentenceShown ? "Hide translation" : "Translate sentence"}
+            icon="language"
+            variant="secondary"
+            isCompact
+            onPress={() => setTranslatedSentence(isSentenceShown ? null : example)}
+            style={styles.translateButton}
+          />
+          <IconButton icon="times" label="Close" isTinted onPress={() => selection.clear()} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  controls: { gap: 4, paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
+  translateButton: { flex: 1 },
+});
