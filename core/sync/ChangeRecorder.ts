@@ -25,7 +25,12 @@ export class ChangeRecorder {
     this.changes.push(parseChange({ kind: "update", collection, id, time: this.now, fields }));
   }
 
-  delete(collection: CollectionName, id: string): void {
-    this.changes.push(parseChange({ kind: "delete", collection, id, time: this.now, fields: {} }));
+  /** With `fields`, deletes only a record that has those values, on the server too. */
+  delete<C extends CollectionName>(
+    collection: C,
+    id: string,
+    fields: Partial<Fields<C>> = {},
+  ): void {
+    this.changes.push(parseChange({ kind: "delete", collection, id, time: this.now, fields }));
   }
 }

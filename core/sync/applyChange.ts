@@ -38,6 +38,10 @@ function updateFields(record: StoredRecord, change: Change): StoredRecord {
   return updatedRecord;
 }
 
+function hasFieldValues(record: StoredRecord, fields: Change["fields"]): boolean {
+  return Object.entries(fields).every(([name, value]) => record[name] === value);
+}
+
 function createTombstone(record: StoredRecord, change: Change): StoredRecord {
   const deletedAt = Math.max(record.updated_at, change.time);
   return {
@@ -72,7 +76,7 @@ export function applyChange(
     case "update":
       return updateFields(record, change);
     case "delete":
-      return createTombstone(record, change);
+      return hasFieldValues(record, change.fields) ? createTombstone(record, change) : record;
   }
 }
 

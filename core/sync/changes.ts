@@ -9,13 +9,13 @@ const changeSchema = z.object({
   collection: collectionNameSchema,
   id: idSchema,
   time: timestampSchema,
-  /** All fields for a create, the changed ones for an update, none for a delete. */
+  /** All fields for a create, the changed ones for an update, the required values for a delete. */
   fields: z.record(z.string(), z.unknown()),
 });
 
 export type Change = z.infer<typeof changeSchema>;
 
-function parseChangedFields({ collection, fields }: Change): Change["fields"] {
+function parsePartialFields({ collection, fields }: Change): Change["fields"] {
   const shape: Record<string, z.ZodType> = FIELD_SCHEMAS[collection].shape;
   // Field by field, because `.partial()` would fill in defaults for the unchanged fields.
   const entries = Object.entries(fields).map(([name, value]) => {
@@ -25,22 +25,15 @@ function parseChangedFields({ collection, fields }: Change): Change["fields"] {
   return Object.fromEntries(entries);
 }
 
-function parseFields(change: Change): Change["fields"] {
-  switch (change.kind) {
-    case "create":
-      return FIELD_SCHEMAS[change.collection].parse(change.fields);
-    case "update":
-      return parseChangedFields(change);
-    case "delete":
-      return {};
-  }
-}
-
 /** Validates a change against its collection's schema, and fills in the defaults of a create. */
 export function parseChange(value: unknown): Change {
   try {
     const change = changeSchema.parse(value);
-    return { ...change, fields: parseFields(change) };
+    const fields =
+      change.kind === "create"
+        ? FIELD_SCHEMAS[change.collection].parse(change.fields)
+        : parsePartialFields(change);
+    return { ...change, fields };
   } catch (cause) {
     throw new AppError("invalid_input", {}, { cause });
   }
