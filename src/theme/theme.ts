@@ -9,7 +9,6 @@ import {
 } from "@/core/palette";
 import type { ReaderTheme } from "@/core/records/library";
 
-
 export type ThemeOptions = {
   isSystemDark: boolean;
   /** Selects the accent colour; the brand violet when absent. */

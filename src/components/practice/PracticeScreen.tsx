@@ -1,12 +1,88 @@
+import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 
+import { countWordsByBox } from "@/core/scheduling/boxStatistics";
+import { countDueWordsByDay } from "@/core/scheduling/dueWords";
+import { DueWordsCard } from "@/src/components/review/DueWordsCard";
+import { Icon } from "@/src/components/ui/Icon";
+import { IconBadge } from "@/src/components/ui/IconBadge";
+import { ListRow } from "@/src/components/ui/ListRow";
+import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
+import { Petals } from "@/src/components/ui/Petals";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
+import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { TabHeader } from "@/src/components/ui/TabHeader";
+import { useNow } from "@/src/hooks/useNow";
+import { useRecords } from "@/src/hooks/useRecords";
+import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+
+import { BarChart } from "./BarChart";
+
+const FORECAST_DAY_COUNT = 7;
+
+const LINKS = [
+  {
+    routeName: "NewExerciseSet",
+    icon: "puzzle-piece",
+    title: "Exercises",
+    subtitle: "Ten questions from your words or library",
+  },
+  {
+    routeName: "Grammar",
+    icon: "spell-check",
+    title: "Grammar",
+    subtitle: "The patterns you use, weakest first",
+  },
+  {
+    routeName: "ExerciseHistory",
+    icon: "history",
+    title: "Past exercises",
+    subtitle: "Your scores, and sets to try again",
+  },
+] as const;
 
 export function PracticeScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const words = useRecords("words");
+  const now = useNow();
+
+  const boxBars = countWordsByBox(words).map(({ box, count }) => ({
+    label: `Box ${box}`,
+    wordCount: count,
+    icon: <Petals filledCount={box} size={24} />,
+  }));
+  const dayBars = countDueWordsByDay(words, now, FORECAST_DAY_COUNT).map(
+    ({ endOfDay, count }, dayIndex) => ({
+      label: dayIndex === 0 ? "Today" : format(endOfDay, "EEE"),
+      wordCount: count,
+    }),
+  );
+
   return (
     <Screen>
       <TabHeader title="Practice" />
+      <ScrollContent>
+        <OfflineBanner message="Review and past sets work. New exercises need a connection." />
+        <DueWordsCard />
+        <RowGroup>
+          {LINKS.map(({ routeName, icon, title, subtitle }) => (
+            <ListRow
+              key={routeName}
+              title={title}
+              subtitle={subtitle}
+              leading={<IconBadge icon={icon} />}
+              trailing={<Icon name="chevron-right" size={14} color="muted" />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </RowGroup>
+        <SectionTitle>Words per box</SectionTitle>
+        <BarChart bars={boxBars} />
+        <SectionTitle>Reviews this coming week</SectionTitle>
+        <BarChart bars={dayBars} />
+      </ScrollContent>
     </Screen>
   );
 }
