@@ -12,7 +12,6 @@ import which from "which";
 import { FIREBASE_OPTIONS, type Ports } from "@/dev/environment";
 import { createFunctionsBuildOptions } from "@/scripts/functionsBundle";
 
-import { assertJavaInstalled } from "./prerequisites";
 import { registerCleanup, superviseProcess } from "./processes";
 
 const PINNED_CLI_PACKAGE = "firebase-tools@14.27.0";
@@ -119,7 +118,6 @@ function spawnFirebaseCli({
 
 /** Starts the Auth, Firestore and Functions emulators. Functions rebuild when their source changes. */
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  assertJavaInstalled();
   writeConfiguration(options);
   await watchFunctions(options);
 

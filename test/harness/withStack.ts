@@ -7,7 +7,7 @@ import { createServer } from "node:http";
 import sirv from "sirv";
 
 import { startEmulators } from "@/dev/cli/emulators";
-import { assertPortsFree, isPortFree } from "@/dev/cli/prerequisites";
+import { assertJavaInstalled, assertPortsFree, isPortFree } from "@/dev/cli/prerequisites";
 import { runProgram, shutDown } from "@/dev/cli/processes";
 import { startSampleSite } from "@/dev/video/sampleSiteServer";
 
@@ -16,6 +16,7 @@ import { APP_URL, FUNCTION_SETTINGS, PORTS } from "./environment";
 const HOST = "127.0.0.1";
 
 async function startStack() {
+  assertJavaInstalled();
   await assertPortsFree(Object.values(PORTS), HOST);
   Object.assign(process.env, FUNCTION_SETTINGS);
   await startEmulators({
