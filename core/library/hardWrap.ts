@@ -20,6 +20,8 @@ export function measureWidth(text: string): number {
 }
 
 function isVerse(lines: string[], width: number): boolean {
+  if (lines.some((line) => HYPHENATED_END.test(line))) return false;
+
   const areAllCapitalized = lines.every((line) => UPPERCASE_START.test(line));
   if (width > MAX_VERSE_WIDTH) return areAllCapitalized && lines.length >= 4;
 

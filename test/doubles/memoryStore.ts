@@ -7,6 +7,10 @@ import { MemoryStorage } from "./MemoryStorage";
 export const TEST_USER_ID = "test-user";
 
 /** Opens the real store over memory. Opening the same `storage` again simulates a restart. */
-export function openMemoryStore(storage = new MemoryStorage(), getTime = () => Date.now()) {
-  return RecordStore.open(storage, { userId: TEST_USER_ID, writerId: randomUUID(), getTime });
+export function openMemoryStore(
+  storage = new MemoryStorage(),
+  getTime = () => Date.now(),
+  userId = TEST_USER_ID,
+) {
+  return RecordStore.open(storage, { userId, writerId: randomUUID(), getTime });
 }
