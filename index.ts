@@ -2,9 +2,9 @@ import { registerRootComponent } from "expo";
 import { createElement, type ReactElement } from "react";
 
 import { App } from "@/app/App";
+import { createFunctionsClient } from "@/core/contracts/functionsClient";
 import { MissingSettingsScreen } from "@/src/components/startup/MissingSettingsScreen";
 import { createFirebaseClients } from "@/src/services/firebase/firebaseClients";
-import { createFunctionsClient } from "@/src/services/firebase/functionsClient";
 
 // Expo inlines a variable only where it is written out in full.
 const SETTINGS = {

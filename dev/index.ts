@@ -6,9 +6,9 @@ import { createElement } from "react";
 import { Platform } from "react-native";
 
 import { App } from "@/app/App";
+import { createFunctionsClient } from "@/core/contracts/functionsClient";
 import type { AppServices } from "@/src/services/AppServices";
 import { createFirebaseClients } from "@/src/services/firebase/firebaseClients";
-import { createFunctionsClient } from "@/src/services/firebase/functionsClient";
 
 import { StandInNotice } from "./chat/StandInNotice";
 import { FIREBASE_OPTIONS, getPorts } from "./environment";

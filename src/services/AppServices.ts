@@ -1,9 +1,9 @@
 import type { Auth } from "firebase/auth";
 import type { ComponentType } from "react";
 
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import type { LanguageCode } from "@/core/languages";
 
-import type { FunctionsClient } from "./firebase/functionsClient";
 import type { MediaStore } from "./MediaStore";
 import type { Subscriptions } from "./Subscriptions";
 

@@ -1,9 +1,9 @@
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { syncContract } from "@/core/contracts/sync";
 import { getErrorCode, type ErrorCode } from "@/core/errors";
 import { Observable } from "@/src/storage/Observable";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
-import type { FunctionsClient } from "./firebase/functionsClient";
 
 const PUSH_DELAY_MS = 400;
 const POLL_INTERVAL_MS = 60_000;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { MAX_TOKENIZE_TEXT_COUNT, tokenizeTextsContract } from "@/core/contracts/text";
 import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
 import { paginateText } from "@/core/library/paginateText";
@@ -7,7 +8,6 @@ import { createId } from "@/src/storage/ids";
 import type { LocalValue } from "@/src/storage/localValues";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
-import type { FunctionsClient } from "./firebase/functionsClient";
 
 /** Items pasted on this device whose pages still need word boundaries from the server. */
 export const UNTOKENIZED_ITEM_IDS: LocalValue<string[]> = {

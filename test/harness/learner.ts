@@ -4,13 +4,13 @@ import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from "firebase/auth";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 
+import { createFunctionsClient } from "@/core/contracts/functionsClient";
 import { deriveProfileId } from "@/core/records/ids";
 import { connectAdminSdk } from "@/dev/cli/adminSdk";
 import { FIREBASE_OPTIONS } from "@/dev/environment";
 import { getAdminAuth } from "@/functions/platform/firebase";
 import { queryRecords } from "@/functions/sync/recordQueries";
 import { runRecordTransaction } from "@/functions/sync/recordTransaction";
-import { createFunctionsClient } from "@/src/services/firebase/functionsClient";
 
 import { AUTH_URL, PORTS } from "./environment";
 

@@ -1,7 +1,7 @@
 import type { FetchQueryOptions } from "@tanstack/react-query";
 
 import { lookUpWordContract, type LookupRequest, type Meaning } from "@/core/contracts/dictionary";
-import type { FunctionsClient } from "@/src/services/firebase/functionsClient";
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
 /** The sheet, the form and the backfill share this query, so that one look-up is one AI call. */
