@@ -9,7 +9,7 @@ import { idSchema, timestampSchema } from "@/core/records/fields";
 import { collectionRecordsSchema } from "@/core/records/validation";
 import { MAX_TERM_LENGTH } from "@/core/records/word";
 
-import type { Contract } from "./contract";
+import type { Contract, ContractInput } from "./contract";
 
 export const TUTOR_ERROR_CODES = [
   "ai_unavailable",
@@ -64,7 +64,8 @@ export const chatContract = {
     turn: z
       .object({
         id: idSchema,
-        text: z.string().trim().min(1).max(MAX_STORED_TEXT_LENGTH),
+        /** More than `MAX_MESSAGE_CHARACTERS` is refused with `message_too_long`. */
+        text: z.string().trim().min(1),
         is_spoken: z.boolean(),
         /** The reply is stored with this time plus 1, so that it sorts before queued turns. */
         created_at: timestampSchema,
@@ -101,3 +102,7 @@ export const transcribeContract = {
   }),
   output: z.object({ text: z.string() }),
 } satisfies Contract;
+
+export type ConversationContext = ContractInput<typeof suggestRepliesContract>;
+export type ChatInput = ContractInput<typeof chatContract>;
+export type ChatTurn = NonNullable<ChatInput["turn"]>;

@@ -13,6 +13,9 @@ import {
 
 export const MAX_TOPIC_LENGTH = 200;
 export const MAX_STORED_TEXT_LENGTH = 4000;
+export const MAX_FIX_COUNT = 20;
+export const MAX_FIX_LABEL_LENGTH = 200;
+export const MAX_FIX_EXPLANATION_LENGTH = 500;
 
 export const conversationFieldsSchema = z.strictObject({
   lang: languageCodeSchema,
@@ -29,8 +32,8 @@ const fixSchema = z.strictObject({
   /** A key from the language's closed pattern list; null for spelling or word choice. */
   pattern_key: z.string().max(64).nullable(),
   /** `label` and `explanation` are in the learner's native language. */
-  label: z.string().max(200),
-  explanation: z.string().max(500),
+  label: z.string().max(MAX_FIX_LABEL_LENGTH),
+  explanation: z.string().max(MAX_FIX_EXPLANATION_LENGTH),
 });
 export type Fix = z.infer<typeof fixSchema>;
 
@@ -53,7 +56,7 @@ export const messageFieldsSchema = z.strictObject({
     .default(null),
   correction: createOptionalTextSchema(MAX_STORED_TEXT_LENGTH),
   correction_tokens: encodedTokensSchema,
-  fixes: z.array(fixSchema).max(20).default([]),
+  fixes: z.array(fixSchema).max(MAX_FIX_COUNT).default([]),
   translation: createOptionalTextSchema(MAX_STORED_TEXT_LENGTH),
   status: z.enum(["pending", "sent", "failed"]),
   created_at: timestampSchema,

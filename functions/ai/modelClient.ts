@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import * as logger from "firebase-functions/logger";
 import type { OpenAI } from "openai";
 import { z } from "zod";
 
@@ -15,14 +16,17 @@ import { createServerConnection } from "./serverConnection";
 const DEFAULT_IDLE_TIMEOUT_MS = 10_000;
 const DEFAULT_RETRY_DELAY_MS = 300;
 
-export type JsonCompletionRequest<T> = {
+export type Prompt = {
+  /** Must describe the fields too, because some servers never show the schema to the model. */
+  systemPrompt: string;
+  turns: ModelTurn[];
+};
+
+export type JsonCompletionRequest<T> = Prompt & {
   /** Names the JSON schema in the request, such as `word_lookup`. */
   schemaName: string;
   /** Plain objects, arrays, strings, enums and booleans only, with every key required. */
   schema: z.ZodType<T>;
-  /** Must describe the fields too, because some servers never show the schema to the model. */
-  systemPrompt: string;
-  turns: ModelTurn[];
   temperature: number;
   maxTokens: number;
   /** Deadline for the whole call, retries included. */
@@ -97,10 +101,11 @@ export function createModelClient({
           });
           return parseContent(content, request.schema);
         } catch (error) {
-          const { kind, httpStatus = 0 } = toModelFailure(error);
+          const { kind, httpStatus } = toModelFailure(error);
           const retryCount = failures.filter((earlierKind) => earlierKind === kind).length;
           if (signal.aborted || retryCount >= getMaxRetryCount(kind, request.turns.length)) {
-            throw new AppError(ERROR_CODES_BY_FAILURE[kind], { kind, httpStatus });
+            logger.warn(`Model request ${request.schemaName} failed`, { kind, httpStatus });
+            throw new AppError(ERROR_CODES_BY_FAILURE[kind]);
           }
           failures.push(kind);
           if (kind === "transient") await sleep(retryDelayMs);

@@ -1,3 +1,24 @@
-export function createTutorFunctions(..._services: unknown[]): Record<string, never> {
-  return {};
+import { chatContract, suggestRepliesContract, transcribeContract } from "@/core/contracts/tutor";
+import { runWithAllowance } from "@/functions/ai/allowance";
+import { defineCallable, type Callable } from "@/functions/platform/callable";
+
+import { completeExchange } from "./completeExchange";
+import { transcribeAudio } from "./transcribeAudio";
+import type { Transcriber } from "./Transcriber";
+import type { Tutor } from "./Tutor";
+
+export function createTutorFunctions(
+  tutor: Tutor,
+  transcriber: Transcriber,
+): Record<string, Callable> {
+  return {
+    // The memory is for the Japanese and Chinese dictionaries.
+    chat: defineCallable(chatContract, (call) => completeExchange(tutor, call), { memory: "1GiB" }),
+    suggestReplies: defineCallable(suggestRepliesContract, async ({ userId, input }) => ({
+      suggestions: await runWithAllowance(userId, () => tutor.suggestReplies(input)),
+    })),
+    transcribe: defineCallable(transcribeContract, (call) => transcribeAudio(transcriber, call), {
+      memory: "512MiB",
+    }),
+  };
 }
