@@ -8,6 +8,8 @@ export const MAX_TERM_LENGTH = 200;
 export const MAX_TRANSLATION_LENGTH = 500;
 export const MAX_DEFINITION_LENGTH = 1000;
 export const MAX_EXAMPLE_LENGTH = 1000;
+export const MAX_READING_LENGTH = 500;
+export const MAX_GRAMMAR_NOTE_LENGTH = 200;
 export const BOX_COUNT = 5;
 
 export const wordFieldsSchema = z.strictObject({
@@ -17,9 +19,9 @@ export const wordFieldsSchema = z.strictObject({
   translation: z.string().max(MAX_TRANSLATION_LENGTH).default(""),
   definition: createOptionalTextSchema(MAX_DEFINITION_LENGTH),
   base_form: createOptionalTextSchema(MAX_TERM_LENGTH),
-  reading: createOptionalTextSchema(MAX_TRANSLATION_LENGTH),
+  reading: createOptionalTextSchema(MAX_READING_LENGTH),
   /** Part of speech and inflection, such as "verb, imperfect". */
-  grammar_note: createOptionalTextSchema(200),
+  grammar_note: createOptionalTextSchema(MAX_GRAMMAR_NOTE_LENGTH),
   example: createOptionalTextSchema(MAX_EXAMPLE_LENGTH),
   source_item_id: idSchema.nullable().default(null),
   /** A page number in a document, or a cue's `start_ms` in a video. */

@@ -1,5 +1,5 @@
 import type { Word } from "@/core/records/types";
-import { MAX_EXAMPLE_LENGTH, MAX_TERM_LENGTH, MAX_TRANSLATION_LENGTH } from "@/core/records/word";
+import { MAX_EXAMPLE_LENGTH, MAX_TERM_LENGTH, MAX_READING_LENGTH } from "@/core/records/word";
 import { truncateText } from "@/core/text/characters";
 import { containsOffset, sliceRange, type TextRange } from "@/core/text/ranges";
 import { getLemmaReading, sliceReading } from "@/core/text/readings";
@@ -63,7 +63,7 @@ export function describeSelection(source: TokenizedText, range: TextRange): Sele
   const sentence = sliceRange(source.text, getContextRange(source, range));
   return {
     term: truncateText(cleanTerm(term), MAX_TERM_LENGTH),
-    reading: reading ? truncateText(reading, MAX_TRANSLATION_LENGTH) : null,
+    reading: reading ? truncateText(reading, MAX_READING_LENGTH) : null,
     example: truncateText(sentence, MAX_EXAMPLE_LENGTH),
   };
 }
