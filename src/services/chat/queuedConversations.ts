@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { sortMessages } from "@/core/chat/thread";
+import type { Conversation, Message } from "@/core/records/types";
+import type { LocalValue } from "@/src/storage/localValues";
+import type { RecordStore } from "@/src/storage/RecordStore";
+import type { StoreTransaction } from "@/src/storage/StoreTransaction";
+
+/** Messages load per conversation, so this index tells the queue where pending turns are. */
+export const QUEUED_CONVERSATION_IDS: LocalValue<string[]> = {
+  key: "queued-conversation-ids",
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
+
+export type ChatJob = {
+  /** The id of `turn`, or of the conversation for its opening. */
+  id: string;
+  conversation: Conversation;
+  /** Absent when the partner is asked to open the conversation. */
+  turn?: Message;
+};
+
+export function enqueueConversation(
+  store: RecordStore,
+  transaction: StoreTransaction,
+  conversationId: string,
+): void {
+  const ids = new Set(store.getLocalValue(QUEUED_CONVERSATION_IDS)).add(conversationId);
+  transaction.setLocalValue(QUEUED_CONVERSATION_IDS, [...ids]);
+}
+
+export function dequeueConversation(
+  store: RecordStore,
+  transaction: StoreTransaction,
+  conversationId: string,
+): void {
+  const ids = store.getLocalValue(QUEUED_CONVERSATION_IDS).filter((id) => id !== conversationId);
+  transaction.setLocalValue(QUEUED_CONVERSATION_IDS, ids);
+}
+
+/** Returns the opening of an empty conversation, else its oldest pending turn. */
+export function findNextJob(store: RecordStore, conversationId: string): ChatJob | undefined {
+  const conversation = store.getRecord("conversations", conversationId);
+  const messages = store.getChildRecords("messages", conversationId);
+  if (!conversation || !messages) return undefined;
+  if (messages.length === 0) return { id: conversationId, conversation };
+
+  const turn = sortMessages(messages.filter(({ status }) => status === "pending")).at(0);
+  return turn && { id: turn.id, conversation, turn };
+}

@@ -1,0 +1,74 @@
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+  type RecordingOptions,
+} from "expo-audio";
+
+import { normalizeInputLevel, type RecordingMeasurements } from "@/core/chat/recording";
+import { MAX_AUDIO_DURATION_MS } from "@/core/contracts/tutor";
+
+import { stopSpeech } from "./speech";
+
+const SAMPLE_INTERVAL_MS = 50;
+
+/** AAC in m4a. `LOW_QUALITY` is 3gp on Android, which speech servers reject. */
+export const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+/** `uri` is a temporary file, which the caller must save or delete. */
+export type FinishedRecording = RecordingMeasurements & { uri: string };
+
+export type ActiveRecording = { stop: () => Promise<FinishedRecording> };
+
+/** Resolves to whether the microphone may be used. */
+export async function requestMicrophonePermission(): Promise<boolean> {
+  // On Android, even a request for a granted permission pauses the activity.
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
+export function setAudioMode(mode: "recording" | "playback"): Promise<void> {
+  // iOS resets every omitted field, and throws for `allowsRecording` without `playsInSilentMode`.
+  return setAudioModeAsync({ allowsRecording: mode === "recording", playsInSilentMode: true });
+}
+
+export async function startRecording(
+  recorder: AudioRecorder,
+  onSample: (measurements: RecordingMeasurements) => void,
+): Promise<ActiveRecording> {
+  await stopSpeech();
+  await setAudioMode("recording");
+  // Without options, iOS would overwrite the previous recording's file.
+  await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+  recorder.record();
+
+  let measurements: RecordingMeasurements = { durationMs: 0, levels: [] };
+  const sampleTimer = setInterval(() => {
+    const { durationMillis, metering } = recorder.getStatus();
+    measurements = {
+      durationMs: Math.min(durationMillis, MAX_AUDIO_DURATION_MS),
+      levels: [...measurements.levels, normalizeInputLevel(metering)],
+    };
+    onSample(measurements);
+  }, SAMPLE_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(sampleTimer);
+      try {
+        await recorder.stop();
+        if (!recorder.uri) throw new Error("recorder.uri is null after recorder.stop()");
+        return { ...measurements, uri: recorder.uri };
+      } finally {
+        await setAudioMode("playback");
+      }
+    },
+  };
+}
