@@ -27,11 +27,11 @@ export type FinishedRecording = RecordingMeasurements & { uri: string };
 
 export type ActiveRecording = { stop: () => Promise<FinishedRecording> };
 
-/** Resolves to whether the microphone may be used. */
-export async function requestMicrophonePermission(): Promise<boolean> {
-  // On Android, even a request for a granted permission pauses the activity.
-  const { granted } = await getRecordingPermissionsAsync();
-  return granted || (await requestRecordingPermissionsAsync()).granted;
+async function ensureMicrophonePermission(): Promise<void> {
+  // Checked first, because a request can pause the Android activity and so end the touch.
+  if ((await getRecordingPermissionsAsync()).granted) return;
+  const { granted, status } = await requestRecordingPermissionsAsync();
+  if (!granted) throw new Error(`Microphone permission status is "${status}"`);
 }
 
 export function setAudioMode(mode: "recording" | "playback"): Promise<void> {
@@ -43,6 +43,7 @@ export async function startRecording(
   recorder: AudioRecorder,
   onSample: (measurements: RecordingMeasurements) => void,
 ): Promise<ActiveRecording> {
+  await ensureMicrophonePermission();
   await stopSpeech();
   await setAudioMode("recording");
   // Without options, iOS would overwrite the previous recording's file.
