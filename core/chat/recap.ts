@@ -10,6 +10,7 @@ export type PatternCorrections = {
 type Recap = {
   turnCount: number;
   correctTurnCount: number;
+  correctedTurnCount: number;
   /** The most often corrected pattern first, and the fixes without a pattern last. */
   patterns: PatternCorrections[];
 };
@@ -35,10 +36,11 @@ function getSortWeight({ patternKey, corrections }: PatternCorrections): number 
 
 export function buildRecap(sortedMessages: readonly Message[]): Recap {
   const turns = sortedMessages.filter(({ role, status }) => role === "user" && status === "sent");
-  const groups = groupCorrections(turns.filter(({ verdict }) => verdict === "corrected"));
+  const correctedTurns = turns.filter(({ verdict }) => verdict === "corrected");
   return {
     turnCount: turns.length,
     correctTurnCount: turns.filter(({ verdict }) => verdict === "correct").length,
-    patterns: groups.sort((a, b) => getSortWeight(b) - getSortWeight(a)),
+    correctedTurnCount: correctedTurns.length,
+    patterns: groupCorrections(correctedTurns).sort((a, b) => getSortWeight(b) - getSortWeight(a)),
   };
 }

@@ -41,6 +41,8 @@ export function useTurnActions(conversationId: string): TurnActions {
 
     resendTurn: (turn, text) =>
       write((transaction) => {
+        // After a double press, the first write has already replaced `turn`.
+        if (!store.getRecord("messages", turn.id)) return;
         deleteTurnAndReply(transaction, turn);
         appendTurn(transaction, text, turn.audio_url);
       }),
@@ -49,7 +51,8 @@ export function useTurnActions(conversationId: string): TurnActions {
 
     deleteTurn: async (turn) => {
       const isDeleted = await write((transaction) => deleteTurnAndReply(transaction, turn));
-      if (isDeleted && turn.audio_url) await deleteRecording(store, turn.audio_url).catch(showError);
+      if (isDeleted && turn.audio_url)
+        await deleteRecording(store, turn.audio_url).catch(showError);
     },
   };
 }

@@ -28,7 +28,10 @@ type NewConversationForm = Pick<UseFormReturn<FormValues>, "control" | "setValue
   startConversation: () => void;
 };
 
-function findLatestItem(items: readonly LibraryItem[], lang: LanguageCode): LibraryItem | undefined {
+function findLatestItem(
+  items: readonly LibraryItem[],
+  lang: LanguageCode,
+): LibraryItem | undefined {
   const getLastUseTime = (item: LibraryItem): number => item.last_opened_at ?? item.created_at;
   return items
     .filter((item) => item.lang === lang && item.status === "ready")

@@ -49,3 +49,18 @@ export function findNextJob(store: RecordStore, conversationId: string): ChatJob
   const turn = sortMessages(messages.filter(({ status }) => status === "pending")).at(0);
   return turn && { id: turn.id, conversation, turn };
 }
+
+/** Queues what this device is not delivering yet: a failed opening, or another device's turn. */
+export async function resumeConversation(
+  store: RecordStore,
+  conversationId: string,
+): Promise<void> {
+  await store.loadChildRecords("messages", conversationId);
+  const job = findNextJob(store, conversationId);
+  if (!job) return;
+
+  const { last_message_at, created_at } = job.conversation;
+  const isAwaitingDownload = !job.turn && last_message_at > created_at;
+  if (isAwaitingDownload) return;
+  await store.write((transaction) => enqueueConversation(store, transaction, conversationId));
+}

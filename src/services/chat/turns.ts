@@ -34,7 +34,11 @@ export function addTurn(
 }
 
 /** Queues `turn` again. The server repeats only what is missing: its reply or its analysis. */
-export function requeueTurn(store: RecordStore, transaction: StoreTransaction, turn: Message): void {
+export function requeueTurn(
+  store: RecordStore,
+  transaction: StoreTransaction,
+  turn: Message,
+): void {
   transaction.update("messages", turn.id, { status: "pending" });
   enqueueConversation(store, transaction, turn.conversation_id);
 }

@@ -17,6 +17,7 @@ import { RecordingStatus } from "./RecordingStatus";
 import { SuggestionsSheet } from "./SuggestionsSheet";
 import { useDraft } from "./useDraft";
 import { useMicrophonePermission } from "./useMicrophonePermission";
+import { useSpokenReplies } from "./useSpokenReplies";
 import { useVoiceInput } from "./useVoiceInput";
 
 export type ComposerHandle = { appendText: (text: string) => void };
@@ -36,6 +37,7 @@ export function Composer({ conversation, onSend, ref }: ComposerProps): ReactEle
     },
     onStartFailed: refreshPermission,
   });
+  useSpokenReplies(conversation, { isMuted: voiceInput.mode !== undefined });
 
   const appendText = (text: string): void => updateDraft(`${draft.trim()} ${text}`.trim());
   useImperativeHandle(ref, () => ({ appendText }));

@@ -29,7 +29,9 @@ function LevelMeter({ levels }: { levels: number[] }): ReactElement {
     >
       {barLevels.map((level, index) => {
         const height = Math.max(level * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
-        return <View key={index} style={[styles.bar, { height, backgroundColor: colors.graphic }]} />;
+        return (
+          <View key={index} style={[styles.bar, { height, backgroundColor: colors.graphic }]} />
+        );
       })}
     </View>
   );
@@ -69,10 +71,24 @@ export function RecordingStatus({ voiceInput }: { voiceInput: VoiceInput }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: 48, flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: 6 },
+  row: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 6,
+  },
   dot: { width: 10, height: 10, borderRadius: 5 },
   timer: { minWidth: 36, fontVariant: ["tabular-nums"] },
-  meter: { flex: 1, height: MAX_BAR_HEIGHT, flexDirection: "row", alignItems: "center", gap: 3, overflow: "hidden" },
+  meter: {
+    flex: 1,
+    height: MAX_BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    overflow: "hidden",
+  },
   bar: { width: 3, borderRadius: 2 },
   hint: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
   hintText: { flexShrink: 1 },

@@ -40,7 +40,15 @@ export function SuggestionsSheet({
 
   // Cached until the conversation changes, so that reopening the sheet uses no allowance.
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ["replySuggestions", id, last_message_at, messageCount, formality, level, native_lang],
+    queryKey: [
+      "replySuggestions",
+      id,
+      last_message_at,
+      messageCount,
+      formality,
+      level,
+      native_lang,
+    ],
     queryFn: async () =>
       api.call(suggestRepliesContract, await loadConversationContext(store, conversation)),
     enabled: isOnline,

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+
+import type { Word } from "@/core/records/types";
+import { Button } from "@/src/components/ui/Button";
+import { ListRow } from "@/src/components/ui/ListRow";
+import { Petals } from "@/src/components/ui/Petals";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { Text } from "@/src/components/ui/Text";
+import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+
+type SavedWordsProps = { conversationId: string; words: Word[] };
+
+export function SavedWords({ conversationId, words }: SavedWordsProps): ReactElement {
+  const navigation = useAppNavigation();
+  if (words.length === 0) {
+    return <Text color="muted">None yet. Press and hold any word in the chat to save it.</Text>;
+  }
+  return (
+    <>
+      <RowGroup>
+        {words.map((word) => (
+          <ListRow
+            key={word.id}
+            title={word.term}
+            titleLang={word.lang}
+            subtitle={word.translation}
+            trailing={<Petals filledCount={word.box} size={28} />}
+            onPress={() => navigation.navigate("WordDetail", { wordId: word.id })}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        label="Review these words"
+        onPress={() => navigation.navigate("Review", { conversationId })}
+      />
+    </>
+  );
+}

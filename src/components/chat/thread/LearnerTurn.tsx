@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Message } from "@/core/records/types";
+import { FadeIn } from "@/src/components/ui/FadeIn";
+import type { ChatJobState } from "@/src/services/chat/ChatQueue";
+
+import { useChatJobState } from "../ChatQueueProvider";
+import { LearnerBubble } from "./LearnerBubble";
+import { StatusLabel } from "./StatusLabel";
+import { StreamingReply } from "./StreamingReply";
+import { TurnFailure } from "./TurnFailure";
+import { TurnFeedback } from "./TurnFeedback";
+
+function getProgressLabel(turn: Message, jobState: ChatJobState | undefined): string | undefined {
+  if (jobState?.phase === "running") {
+    if (turn.verdict) return undefined;
+    return turn.text ? "Checking…" : "Transcribing…";
+  }
+  if (turn.status !== "pending") return undefined;
+  return jobState?.phase === "backoff" ? "Pending · trying again" : "Pending";
+}
+
+type LearnerTurnProps = { turn: Message; isLatest: boolean; isAnimated: boolean };
+
+export function LearnerTurn({ turn, isLatest, isAnimated }: LearnerTurnProps): ReactElement {
+  const jobState = useChatJobState(turn.id);
+  const progressLabel = getProgressLabel(turn, jobState);
+  const isSettled = turn.status !== "pending" && jobState?.phase !== "running";
+  const hasFailure = isSettled && (turn.status === "failed" || turn.verdict === null);
+  const Container = isAnimated ? FadeIn : View;
+
+  return (
+    <Container style={styles.turn}>
+      <LearnerBubble turn={turn} isEditable={isLatest && isSettled} />
+      {turn.verdict && <TurnFeedback turn={turn} />}
+      {progressLabel ? (
+        <View style={styles.progress}>
+          <StatusLabel icon="clock" label={progressLabel} />
+        </View>
+      ) : null}
+      {hasFailure && <TurnFailure turn={turn} error={jobState?.error} />}
+      {jobState?.phase === "running" && (
+        <StreamingReply jobId={turn.id} text={jobState.replyText} />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  turn: { gap: 4 },
+  progress: { alignItems: "flex-end", paddingHorizontal: 4 },
+});

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Message } from "@/core/records/types";
+import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
+
+const VERDICT_ANNOUNCEMENTS: Record<NonNullable<Message["verdict"]>, string> = {
+  correct: "Your sentence was right.",
+  corrected: "Your sentence has a fix.",
+  native_language: "Your sentence was translated for you.",
+  unchecked: "Your sentence couldn't be judged.",
+};
+
+function describeLatestExchange(messages: Message[]): string {
+  if (messages.at(-1)?.role !== "assistant") return "";
+  const verdict = messages.at(-2)?.verdict;
+  return `${verdict ? VERDICT_ANNOUNCEMENTS[verdict] : ""} Your partner replied.`.trim();
+}
+
+/** Tells screen readers when a reply and its feedback have arrived. It is not visible. */
+export function ThreadAnnouncer({ messages }: { messages: Message[] }): ReactElement {
+  const [messageCountAtMount] = useState(messages.length);
+  const announcement =
+    messages.length > messageCountAtMount ? describeLatestExchange(messages) : "";
+  useAnnouncement(announcement);
+  return (
+    <Text aria-live="polite" style={styles.invisible}>
+      {announcement}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  invisible: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
+});
