@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getTurnLengthError } from "@/core/chat/turnText";
 import { MAX_MESSAGE_CHARACTERS } from "@/core/contracts/tutor";
 import { countCharacters } from "@/core/text/characters";
 import { formatNumber } from "@/core/text/format";
-import { getTurnLengthError } from "@/core/chat/turnText";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 
