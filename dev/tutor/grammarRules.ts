@@ -29,6 +29,12 @@ function applyErrorRule(text: string, rule: ErrorRule, lang: LanguageCode): stri
   return correctedText;
 }
 
+export function createFix(lang: LanguageCode, patternKey: string, explanation: string): Fix {
+  const pattern = findGrammarPattern(lang, patternKey);
+  if (!pattern) throw new Error(`Unknown grammar pattern: lang=${lang}, patternKey=${patternKey}`);
+  return { pattern_key: patternKey, label: pattern.label, explanation };
+}
+
 export function applyErrorRules(
   text: string,
   lang: LanguageCode,
@@ -38,10 +44,8 @@ export function applyErrorRules(
   for (const rule of RULE_SETS[lang].errorRules) {
     const previousText = correctedText;
     correctedText = applyErrorRule(previousText, rule, lang);
-    if (correctedText === previousText) continue;
-
-    const label = findGrammarPattern(lang, rule.patternKey)?.label ?? rule.patternKey;
-    fixes.push({ pattern_key: rule.patternKey, label, explanation: rule.explanation });
+    if (correctedText !== previousText)
+      fixes.push(createFix(lang, rule.patternKey, rule.explanation));
   }
   return { correctedText, fixes };
 }
