@@ -14,6 +14,7 @@ export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     "--disable-gpu",
+    "--font-render-hinting=none",
     "--disable-quic",
     "--no-first-run",
     "--disable-background-networking",

@@ -8,9 +8,16 @@ import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { ITEM_KIND_ICONS } from "./itemKindIcons";
 
+// Usually an article, which would give most covers the same letter.
+const LEADING_SHORT_WORD = /^[a-z]{1,3} (?=\p{L})/iu;
+const FIRST_LETTER = /[\p{L}\p{N}]\p{M}*/u;
+
 export function ItemCover({ item }: { item: LibraryItem }): ReactElement {
   const { colors } = useTheme();
-  const initial = item.title.match(/[\p{L}\p{N}]\p{M}*/u)?.[0].toLocaleUpperCase(item.lang);
+  const initial = item.title
+    .replace(LEADING_SHORT_WORD, "")
+    .match(FIRST_LETTER)?.[0]
+    .toLocaleUpperCase(item.lang);
   return (
     <View aria-hidden style={[styles.cover, { backgroundColor: colors.tint }]}>
       <Text variant="term" color="ink" lang={item.lang} allowFontScaling={false}>

@@ -14,13 +14,16 @@ import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { TabHeader } from "@/src/components/ui/TabHeader";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useRecords } from "@/src/hooks/useRecords";
+import { useSyncPolling } from "@/src/hooks/useSyncPolling";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { ItemCard } from "./ItemCard";
 import { ITEM_KIND_ICONS } from "./itemKindIcons";
 import { ItemMenu } from "./ItemMenu";
-import { useLibraryPolling } from "./useLibraryPolling";
+
+/** Short, so that a video added by the browser extension appears while the learner looks. */
+const POLL_INTERVAL_MS = 5000;
 
 const EMPTY_STATES: Record<ItemKind | "all", { title: string; message: string }> = {
   all: {
@@ -41,7 +44,7 @@ export function LibraryScreen(): ReactElement {
   const allItems = useRecords("libraryItems");
   const [selectedKind, setSelectedKind] = useState<ItemKind>();
   const [menuItem, setMenuItem] = useState<LibraryItem>();
-  useLibraryPolling();
+  useSyncPolling(POLL_INTERVAL_MS);
 
   const items = sortItemsByRecency(allItems).filter(
     ({ kind }) => !selectedKind || kind === selectedKind,

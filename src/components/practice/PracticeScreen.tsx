@@ -27,7 +27,7 @@ const LINKS = [
     routeName: "NewExerciseSet",
     icon: "puzzle-piece",
     title: "Exercises",
-    subtitle: "Ten questions from your words or library",
+    subtitle: "Made from your words or library",
   },
   {
     routeName: "Grammar",

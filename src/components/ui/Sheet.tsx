@@ -7,38 +7,51 @@ import { ModalOverlay } from "./ModalOverlay";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
 
-type SheetProps = PropsWithChildren<{
+type SheetContentProps = PropsWithChildren<{
   title: string;
   /** Set when the children are list rows, which bring their own padding. */
   hasRows?: boolean;
-  /** Set to false when the screen behind previews the sheet's changes. */
-  hasScrim?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  onClose: () => void;
 }>;
 
-/** A modal bottom sheet, open for as long as it is mounted. */
-export function Sheet({
+/** For sheets that lead to one another inside one `ModalOverlay`: iOS cannot swap two modals at once. */
+export function SheetContent({
   title,
   hasRows,
-  hasScrim,
   contentStyle,
-  onClose,
   children,
-}: SheetProps): ReactElement {
+}: SheetContentProps): ReactElement {
   return (
-    <ModalOverlay label={title} justifyContent="flex-end" hasScrim={hasScrim} onClose={onClose}>
-      <SheetPanel>
-        <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[hasRows ? styles.rows : styles.content, contentStyle]}
-        >
-          {children}
-        </ScrollView>
-      </SheetPanel>
+    <SheetPanel>
+      <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[hasRows ? styles.rows : styles.content, contentStyle]}
+      >
+        {children}
+      </ScrollView>
+    </SheetPanel>
+  );
+}
+
+type SheetProps = SheetContentProps & {
+  /** Set to false when the screen behind previews the sheet's changes. */
+  hasScrim?: boolean;
+  onClose: () => void;
+};
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({ hasScrim, onClose, ...contentProps }: SheetProps): ReactElement {
+  return (
+    <ModalOverlay
+      label={contentProps.title}
+      justifyContent="flex-end"
+      hasScrim={hasScrim}
+      onClose={onClose}
+    >
+      <SheetContent {...contentProps} />
     </ModalOverlay>
   );
 }
