@@ -1,8 +1,7 @@
-import type { ContractRequest } from "@/core/contracts/contract";
 import {
   CONTEXT_MESSAGE_COUNT,
   MAX_SOURCE_EXCERPT_LENGTH,
-  type suggestRepliesContract,
+  type ConversationContext,
 } from "@/core/contracts/tutor";
 import type { Conversation, GrammarPattern, Message, Profile, Word } from "@/core/records/types";
 import { getDueWords } from "@/core/scheduling/dueWords";
@@ -10,8 +9,6 @@ import { truncateText } from "@/core/text/characters";
 
 const DUE_TERM_COUNT = 8;
 const WEAK_PATTERN_COUNT = 3;
-
-export type ConversationContext = ContractRequest<typeof suggestRepliesContract>;
 
 type ContextSources = {
   conversation: Conversation;

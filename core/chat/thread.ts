@@ -16,6 +16,11 @@ export function getNextTurnTime(messages: readonly Message[], now: number): numb
   return messages.reduce((time, { created_at }) => Math.max(time, created_at + 2), now);
 }
 
+/** False until the analysis arrives, and after a failed one: `unchecked` with no translation. */
+export function hasAnalysis({ verdict, translation }: Message): boolean {
+  return verdict === "unchecked" ? translation !== null : verdict !== null;
+}
+
 /** Marks each change of formality, including one that no turn has used yet. */
 export function buildThread(
   sortedMessages: readonly Message[],

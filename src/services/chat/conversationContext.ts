@@ -1,5 +1,6 @@
-import { buildConversationContext, type ConversationContext } from "@/core/chat/context";
+import { buildConversationContext } from "@/core/chat/context";
 import { sortMessages } from "@/core/chat/thread";
+import type { ConversationContext } from "@/core/contracts/tutor";
 import type { Conversation, LibraryItem, Message } from "@/core/records/types";
 import type { RecordStore } from "@/src/storage/RecordStore";
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { hasAnalysis } from "@/core/chat/thread";
 import type { Message } from "@/core/records/types";
 import { FadeIn } from "@/src/components/ui/FadeIn";
 import type { ChatJobState } from "@/src/services/chat/ChatQueue";
@@ -14,7 +15,7 @@ import { TurnFeedback } from "./TurnFeedback";
 
 function getProgressLabel(turn: Message, jobState: ChatJobState | undefined): string | undefined {
   if (jobState?.phase === "running") {
-    if (turn.verdict) return undefined;
+    if (hasAnalysis(turn)) return undefined;
     return turn.text ? "Checking…" : "Transcribing…";
   }
   if (turn.status !== "pending") return undefined;
@@ -27,13 +28,13 @@ export function LearnerTurn({ turn, isLatest, isAnimated }: LearnerTurnProps): R
   const jobState = useChatJobState(turn.id);
   const progressLabel = getProgressLabel(turn, jobState);
   const isSettled = turn.status !== "pending" && jobState?.phase !== "running";
-  const hasFailure = isSettled && (turn.status === "failed" || turn.verdict === null);
+  const hasFailure = isSettled && (turn.status === "failed" || !hasAnalysis(turn));
   const Container = isAnimated ? FadeIn : View;
 
   return (
     <Container style={styles.turn}>
       <LearnerBubble turn={turn} isEditable={isLatest && isSettled} />
-      {turn.verdict && <TurnFeedback turn={turn} />}
+      {hasAnalysis(turn) && <TurnFeedback turn={turn} />}
       {progressLabel ? (
         <View style={styles.progress}>
           <StatusLabel icon="clock" label={progressLabel} />
