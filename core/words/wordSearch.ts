@@ -1,0 +1,49 @@
+import type { LanguageCode } from "@/core/languages";
+import type { Word } from "@/core/records/types";
+import { toSearchKey } from "@/core/text/searchKey";
+
+import { cleanTerm } from "./terms";
+
+export type WordFilter = { box: number | null; lang: LanguageCode | null; isStarredOnly: boolean };
+export const EMPTY_WORD_FILTER: WordFilter = { box: null, lang: null, isStarredOnly: false };
+
+// Records are immutable, so each is folded once and not on every keystroke.
+const searchTextByWord = new WeakMap<Word, string>();
+
+/** Returns the searchable fields, each between line breaks, which no query contains. */
+function getSearchText(word: Word): string {
+  let searchText = searchTextByWord.get(word);
+  if (searchText === undefined) {
+    const fields = [word.term, word.translation, word.base_form, word.reading?.replaceAll(" ", "")];
+    searchText = `\n${fields.map((field) => (field ? toSearchKey(field) : "")).join("\n")}\n`;
+    searchTextByWord.set(word, searchText);
+  }
+  return searchText;
+}
+
+/** Returns the words that pass `filter`, newest first. */
+export function filterWords(words: readonly Word[], filter: WordFilter): Word[] {
+  const { box, lang, isStarredOnly } = filter;
+  return words
+    .filter((word) => (!box || word.box === box) && (!lang || word.lang === lang))
+    .filter((word) => word.starred || !isStarredOnly)
+    .sort((first, second) => second.created_at - first.created_at);
+}
+
+/**
+ * Searches term, translation, base form and reading, ignoring case and accents. Exact matches come
+ * first, then those that start with `query`. The order of `words` is kept within each group.
+ */
+export function searchWords(words: Word[], query: string): Word[] {
+  const key = toSearchKey(cleanTerm(query));
+  if (!key) return words;
+
+  const patterns = [`\n${key}\n`, `\n${key}`, key];
+  const groups: Word[][] = patterns.map(() => []);
+  for (const word of words) {
+    const searchText = getSearchText(word);
+    if (!searchText.includes(key)) continue;
+    groups[patterns.findIndex((pattern) => searchText.includes(pattern))].push(word);
+  }
+  return groups.flat();
+}

@@ -1,0 +1,55 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Word } from "@/core/records/types";
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { RowGroupItem } from "@/src/components/ui/RowGroup";
+import { SCREEN_MARGIN } from "@/src/theme/metrics";
+
+import { WordRow } from "./WordRow";
+
+type WordListProps = {
+  words: Word[];
+  /** The list scrolls to its top when this changes. */
+  searchId: string;
+  onShowAll: () => void;
+};
+
+export function WordList({ words, searchId, onShowAll }: WordListProps): ReactElement {
+  const list = useRef<FlashListRef<Word>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchId]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="word-list"
+      data={words}
+      keyExtractor={(word) => word.id}
+      renderItem={({ item, index }) => (
+        <RowGroupItem index={index} rowCount={words.length}>
+          <WordRow word={item} />
+        </RowGroupItem>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No matching words"
+          message="Try another spelling, or fewer filters."
+        >
+          <Button label="Show all words" variant="secondary" onPress={onShowAll} />
+        </EmptyState>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+});
