@@ -1,4 +1,4 @@
-import type { LanguageCode } from "@/core/languages";
+import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
 
 import { containsOffset, sliceRange, type TextRange } from "./ranges";
 import { sliceReading } from "./readings";
@@ -54,8 +54,16 @@ function splitAtEdges(range: TextRange, innerRanges: TextRange[]): TextRange[] {
   return offsets.slice(1).map((end, index) => ({ start: offsets[index], end }));
 }
 
-function createRemovedSpan({ start, text = "" }: Highlight): TextSpan {
-  return { start, end: start, text, isWord: false, isSelected: false, highlight: "removed" };
+/** Returns the removed text, and a space if it would otherwise run into its replacement. */
+function createRemovedSpans({ start, text = "" }: Highlight, layers: SpanLayers): TextSpan[] {
+  const insertedSpan = { start, end: start, isWord: false, isSelected: false };
+  const removedSpan: TextSpan = { ...insertedSpan, text, highlight: "removed" };
+  const isReplaced = layers.highlights.some(
+    (other) => other.kind === "added" && other.start === start,
+  );
+  return isReplaced && !isUnspacedLanguage(layers.lang)
+    ? [removedSpan, { ...insertedSpan, text: " " }]
+    : [removedSpan];
 }
 
 /** Cuts the text wherever a word, a saved mark, the selection or a highlight starts or ends. */
@@ -79,6 +87,8 @@ export function prepareSpans(layers: SpanLayers): TextSpan[] {
       highlight: highlights.findLast((highlight) => containsOffset(highlight, start))?.kind,
     };
   });
-  const removedSpans = highlights.filter(({ kind }) => kind === "removed").map(createRemovedSpan);
+  const removedSpans = highlights
+    .filter(({ kind }) => kind === "removed")
+    .flatMap((highlight) => createRemovedSpans(highlight, layers));
   return [...removedSpans, ...spans].sort((a, b) => a.start - b.start || a.end - b.end);
 }

@@ -1,3 +1,4 @@
+import type { Meaning } from "@/core/contracts/dictionary";
 import { deriveWordId } from "@/core/records/ids";
 import type { NewFields, Word } from "@/core/records/types";
 import { wordFieldsSchema } from "@/core/records/word";
@@ -9,6 +10,17 @@ type WordReader = { getRecord(collection: "words", id: string): Word | undefined
 
 /** With `isDuplicate`, nothing was changed and `wordId` is that of the existing word. */
 export type WordChangeResult = { wordId: string; isDuplicate: boolean };
+
+/** Takes from the dictionary's `meaning` only what `word` lacks. */
+export function mergeMeaning(word: Partial<Meaning>, meaning: Meaning): Meaning {
+  return {
+    translation: word.translation || meaning.translation,
+    definition: word.definition ?? meaning.definition,
+    base_form: word.base_form ?? meaning.base_form,
+    reading: word.reading ?? meaning.reading,
+    grammar_note: word.grammar_note ?? meaning.grammar_note,
+  };
+}
 
 /** Adds a word in box 1, due now. A deleted word is revived as a new one. */
 export function addWord(

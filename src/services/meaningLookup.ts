@@ -2,6 +2,7 @@ import type { FetchQueryOptions } from "@tanstack/react-query";
 
 import { lookUpWordContract, type LookupRequest, type Meaning } from "@/core/contracts/dictionary";
 import type { FunctionsClient } from "@/core/contracts/functionsClient";
+import { mergeMeaning } from "@/core/words/wordChanges";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
 /** The sheet, the form and the backfill share this query, so that one look-up is one AI call. */
@@ -20,12 +21,6 @@ export function storeMeaning(store: RecordStore, wordId: string, meaning: Meanin
   return store.write((transaction) => {
     const word = store.getRecord("words", wordId);
     if (!word || word.translation) return;
-    transaction.update("words", wordId, {
-      translation: meaning.translation,
-      definition: word.definition ?? meaning.definition,
-      base_form: word.base_form ?? meaning.base_form,
-      reading: word.reading ?? meaning.reading,
-      grammar_note: word.grammar_note ?? meaning.grammar_note,
-    });
+    transaction.update("words", wordId, mergeMeaning(word, meaning));
   });
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import { Button } from "@/src/components/ui/Button";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
-import { useProfile } from "@/src/hooks/useRecords";
+import { MeaningText } from "@/src/components/words/MeaningText";
 
-import type { MeaningLookup } from "./useMeaningLookup";
+import { describeLookup, type MeaningLookup } from "./useMeaningLookup";
 
 type MeaningSectionProps = {
   lookup: MeaningLookup;
@@ -15,37 +14,14 @@ type MeaningSectionProps = {
   onAddMeaning?: () => void;
 };
 
-function describeLookup(lookup: MeaningLookup): string {
-  switch (lookup.status) {
-    case "found":
-      return lookup.meaning.translation;
-    case "loading":
-      return "Looking it up…";
-    case "offline":
-      return "The meaning will be filled in when you're back online.";
-    case "unknown":
-      return "No meaning found.";
-    case "failed":
-      return getErrorMessage(lookup.error);
-  }
-}
-
 export function MeaningSection({ lookup, onAddMeaning }: MeaningSectionProps): ReactElement {
-  const { native_lang } = useProfile();
   const description = describeLookup(lookup);
   useAnnouncement(lookup.status === "loading" ? null : description);
 
   if (lookup.status === "found") {
     return (
       <View aria-live="polite" style={styles.meaning}>
-        <Text variant="title" lang={native_lang}>
-          {description}
-        </Text>
-        {lookup.meaning.definition ? (
-          <Text variant="caption" color="muted" lang={native_lang}>
-            {lookup.meaning.definition}
-          </Text>
-        ) : null}
+        <MeaningText meaning={lookup.meaning} />
       </View>
     );
   }

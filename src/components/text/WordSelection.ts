@@ -3,6 +3,7 @@ import type { Word } from "@/core/records/types";
 import { containsOffset, type TextRange } from "@/core/text/ranges";
 import { getTokens } from "@/core/text/tokens";
 import { describeSelection, type Passage, type SelectedTerm } from "@/core/words/selection";
+import { addWord } from "@/core/words/wordChanges";
 import { Observable } from "@/src/storage/Observable";
 import type { RecordStore } from "@/src/storage/RecordStore";
 import type { StoreTransaction } from "@/src/storage/StoreTransaction";
@@ -66,7 +67,7 @@ export class WordSelection extends Observable {
     this.createdWord = null;
     this.shouldSaveOnResize = shouldSaveOnSelect;
     if (shouldSaveOnSelect)
-      void this.write((transaction) => this.addWord(transaction, selectedWord));
+      void this.write((transaction) => this.createWord(transaction, selectedWord));
   }
 
   /** Extends or shrinks the selection. The new term replaces a word that the selection added. */
@@ -83,7 +84,7 @@ export class WordSelection extends Observable {
     await this.write((transaction) => {
       if (this.createdWord?.id === selectedWord.wordId && this.getCreatedWord()) return;
       this.deleteCreatedWord(transaction);
-      this.addWord(transaction, selectedWord);
+      this.createWord(transaction, selectedWord);
     });
   }
 
@@ -110,15 +111,11 @@ export class WordSelection extends Observable {
     return this.selectedWord;
   }
 
-  private addWord(transaction: StoreTransaction, selectedWord: SelectedWord): void {
-    const { wordId, term, reading, example, passage } = selectedWord;
-    this.createdWord = null;
-    if (this.store.getRecord("words", wordId)) return;
-
-    const { now } = transaction;
+  private createWord(transaction: StoreTransaction, selectedWord: SelectedWord): void {
+    const { term, reading, example, passage } = selectedWord;
     const fields = { ...passage.source, lang: passage.lang, term, reading, example };
-    transaction.create("words", wordId, { ...fields, due_at: now, created_at: now });
-    this.createdWord = { id: wordId, created_at: now };
+    const { wordId, isDuplicate } = addWord(transaction, this.store, fields);
+    this.createdWord = isDuplicate ? null : { id: wordId, created_at: transaction.now };
   }
 
   private getCreatedWord(): Word | undefined {
@@ -128,7 +125,8 @@ export class WordSelection extends Observable {
 
   private deleteCreatedWord(transaction: StoreTransaction): void {
     const word = this.getCreatedWord();
-    if (word) transaction.delete("words", word.id);
+    // The condition protects an older copy on the server that this device has not seen yet.
+    if (word) transaction.delete("words", word.id, { created_at: word.created_at });
   }
 
   private async write(recordChanges: (transaction: StoreTransaction) => void): Promise<void> {

@@ -26,9 +26,9 @@ function getMarkStyle(box: number, colors: Colors): SpanStyle {
 function getHighlightStyle(kind: HighlightKind, colors: Colors): SpanStyle {
   switch (kind) {
     case "spoken":
-      return { backgroundColor: colors.tint };
+      return { backgroundColor: `${colors.graphic}33` };
     case "match":
-      return { backgroundColor: colors.tint, color: colors.ink, textDecorationLine: "underline" };
+      return { backgroundColor: `${colors.graphic}4d`, textDecorationLine: "underline" };
     case "added":
       return { backgroundColor: colors.goodTint, color: colors.good };
     case "removed":

@@ -4,8 +4,8 @@ import type { Word } from "@/core/records/types";
 import { useDebouncedValue } from "@/src/hooks/useDebouncedValue";
 import { useSession } from "@/src/hooks/useSession";
 import { useToast } from "@/src/hooks/useToast";
+import { storeMeaning } from "@/src/services/meaningLookup";
 
-import { storeMeaning } from "./meaningLookup";
 import { useMeaningLookup, type MeaningLookup } from "./useMeaningLookup";
 import type { SelectedWord } from "./WordSelection";
 
