@@ -1,0 +1,62 @@
+import { getMedian, groupConsecutive } from "../arrays";
+import { getBoundingBox, getHorizontalGap } from "./boxes";
+import type { Fragment, Glyph } from "./types";
+
+// In ems.
+const MAX_BASELINE_SHIFT = 0.55;
+const MAX_WORD_GAP = 0.9;
+const ASCENT = 0.7;
+const DESCENT = 0.15;
+
+type Positioned = Glyph | Fragment;
+
+/** Superscripts and subscripts share the baseline of their line. */
+export function sharesBaseline(first: Positioned, second: Positioned): boolean {
+  const fontSize = Math.max(first.fontSize, second.fontSize);
+  return Math.abs(first.baseline - second.baseline) < MAX_BASELINE_SHIFT * fontSize;
+}
+
+export function isSpace(glyph: Glyph): boolean {
+  return glyph.text === " ";
+}
+
+function createFragment(glyphs: Glyph[]): Fragment {
+  const visibleGlyphs = glyphs.filter((glyph) => !isSpace(glyph));
+  const { left, right } = getBoundingBox(visibleGlyphs);
+  const baseline = getMedian(visibleGlyphs.map((glyph) => glyph.baseline));
+  const fontSize = getMedian(visibleGlyphs.map((glyph) => glyph.fontSize));
+  // The heights that fonts declare often overlap the neighbouring lines.
+  const top = baseline - ASCENT * fontSize;
+  const bottom = baseline + DESCENT * fontSize;
+  return { glyphs, left, right, top, bottom, baseline, fontSize };
+}
+
+function isAdjacent(first: Positioned, second: Positioned): boolean {
+  const maxGap = MAX_WORD_GAP * Math.max(first.fontSize, second.fontSize);
+  return sharesBaseline(first, second) && getHorizontalGap(first, second) < maxGap;
+}
+
+export function getGlyphs(fragments: Fragment[]): Glyph[] {
+  return fragments.flatMap((fragment) => fragment.glyphs);
+}
+
+export function groupFragments(glyphs: Glyph[]): Fragment[] {
+  return groupConsecutive(glyphs, isAdjacent)
+    .filter((run) => !run.every(isSpace))
+    .map(createFragment);
+}
+
+/** Rejoins a line that was drawn in pieces, for example with furigana in between. */
+export function mergeFragments(fragments: Fragment[]): Fragment[] {
+  return groupConsecutive(fragments, isAdjacent).map((run) =>
+    run.length === 1 ? run[0] : createFragment(getGlyphs(run)),
+  );
+}
+
+/** Restores the order of vertical text, whose lines PDFium reorders as if they were horizontal. */
+export function sortFragments(fragments: Fragment[]): Fragment[] {
+  const fragmentsByBaseline = [...fragments].sort((a, b) => a.baseline - b.baseline);
+  return groupConsecutive(fragmentsByBaseline, (_, fragment, row) =>
+    sharesBaseline(row[0], fragment),
+  ).flatMap((row) => row.sort((a, b) => a.left - b.left));
+}

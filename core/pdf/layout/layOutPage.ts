@@ -1,0 +1,87 @@
+import { groupConsecutive } from "../arrays";
+import { getBoundingBox, mirrorBox } from "./boxes";
+import { getGlyphs, groupFragments, mergeFragments, sharesBaseline, sortFragments } from "./fragments";
+import { createLineText, detectPageStyle, type PageStyle } from "./lineText";
+import { attachMarks } from "./marks";
+import { normalizeLineText } from "./normalizeText";
+import {
+  findHorizontalGlyphs,
+  hasAngle,
+  isVerticalText,
+  rotateUpright,
+  transposeVerticalGlyph,
+} from "./orientation";
+import { sortInReadingOrder } from "./readingOrder";
+import { removeRuby } from "./ruby";
+import type { Box, Fragment, Glyph, GlyphPage, Line, PageLayout } from "./types";
+
+type GetPagePosition = (box: Box) => Pick<Line, "pageTop" | "pageBottom">;
+
+function createLines(
+  fragments: Fragment[],
+  style: PageStyle,
+  getPagePosition: GetPagePosition,
+): Line[] {
+  const rows = groupConsecutive(sortInReadingOrder(fragments), sharesBaseline);
+  const lines = rows.map((row) => {
+    const box = getBoundingBox(row);
+    const [longestFragment] = [...row].sort((a, b) => b.glyphs.length - a.glyphs.length);
+    const text = createLineText(getGlyphs(row), style);
+    return {
+      text: normalizeLineText(text),
+      hasTrailingSpace: text.endsWith(" "),
+      left: box.left,
+      right: box.right,
+      baseline: longestFragment.baseline,
+      fontSize: longestFragment.fontSize,
+      ...getPagePosition(box),
+    };
+  });
+  return lines.filter((line) => line.text !== "");
+}
+
+function layOutHorizontalText(glyphs: Glyph[], bounds: Box): Line[] {
+  // Text at another angle is a watermark, a stamp in the margin or a label in a chart.
+  const uprightGlyphs = attachMarks(glyphs.filter((glyph) => hasAngle(glyph, 0)));
+  const style = detectPageStyle(uprightGlyphs);
+  const fragments = mergeFragments(removeRuby(groupFragments(uprightGlyphs)));
+  return createLines(style.isRightToLeft ? fragments.map(mirrorBox) : fragments, style, (box) => ({
+    pageTop: box.top - bounds.top,
+    pageBottom: box.bottom - bounds.top,
+  }));
+}
+
+function layOutVerticalText(glyphs: Glyph[], bounds: Box): Line[] {
+  // Latin words lie on their side in a vertical line.
+  const textGlyphs = glyphs.filter((glyph) => hasAngle(glyph, 0) || hasAngle(glyph, 90));
+  const fragments = removeRuby(groupFragments(textGlyphs.map(transposeVerticalGlyph)));
+  return createLines(mergeFragments(sortFragments(fragments)), detectPageStyle(glyphs), (box) => ({
+    pageTop: box.left - bounds.top,
+    pageBottom: box.right - bounds.top,
+  }));
+}
+
+function layOutVerticalPage({ glyphs, bounds }: GlyphPage): Line[] {
+  const horizontalGlyphs = findHorizontalGlyphs(glyphs);
+  const captions = layOutHorizontalText([...horizontalGlyphs], bounds);
+  const bodyLines = layOutVerticalText(
+    glyphs.filter((glyph) => !horizontalGlyphs.has(glyph)),
+    bounds,
+  );
+  const isAboveBody = (caption: Line): boolean =>
+    bodyLines.every((line) => caption.pageTop < line.pageBottom);
+  return [
+    ...captions.filter(isAboveBody),
+    ...bodyLines,
+    ...captions.filter((caption) => !isAboveBody(caption)),
+  ];
+}
+
+/** Turns the glyphs of a page into lines of text in reading order. */
+export function layOutPage(drawnPage: GlyphPage): PageLayout {
+  const page = rotateUpright(drawnPage);
+  const lines = isVerticalText(page.glyphs)
+    ? layOutVerticalPage(page)
+    : layOutHorizontalText(page.glyphs, page.bounds);
+  return { lines, height: page.bounds.bottom - page.bounds.top };
+}

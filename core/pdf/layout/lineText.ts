@@ -1,0 +1,71 @@
+import { getAdjacentPairs, getMatchRatio, getMedian } from "../arrays";
+import { RIGHT_TO_LEFT_LETTER, UNSPACED_CHARACTER } from "../scripts";
+import { joinInLogicalOrder } from "./bidi";
+import { isSpace } from "./fragments";
+import type { Glyph } from "./types";
+
+// In ems.
+const MIN_WORD_GAP = 0.13;
+const MIN_INFERRED_WORD_GAP = 0.04;
+const MAX_LETTER_SPACING = 0.3;
+const MIN_TAB_GAP = 1.5;
+
+/** A glyph's box in these scripts may cover only a part of its cluster, which leaves false gaps. */
+const SHAPED_CHARACTER = /[\p{Script=Arabic}\p{Script=Devanagari}]/u;
+
+export type PageStyle = {
+  isRightToLeft: boolean;
+  /** Some producers, such as TeX, draw no spaces and only leave gaps between words. */
+  hasSpaceGlyphs: boolean;
+};
+
+function isRightToLeftLetter(glyph: Glyph): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(glyph.text);
+}
+
+function isMostlyRightToLeft(glyphs: Glyph[]): boolean {
+  return getMatchRatio(glyphs, isRightToLeftLetter) > 0.4;
+}
+
+export function detectPageStyle(glyphs: Glyph[]): PageStyle {
+  return {
+    isRightToLeft: isMostlyRightToLeft(glyphs),
+    hasSpaceGlyphs: getMatchRatio(glyphs, isSpace) > 0.07,
+  };
+}
+
+function getGap(previous: Glyph, glyph: Glyph): number {
+  return (glyph.originX - previous.right) / Math.max(previous.fontSize, glyph.fontSize);
+}
+
+function isWordGap(previous: Glyph, glyph: Glyph, letterSpacing: number, style: PageStyle): boolean {
+  const gap = getGap(previous, glyph) - letterSpacing;
+  if (gap < (glyph.followsInferredSpace ? MIN_INFERRED_WORD_GAP : MIN_WORD_GAP)) return false;
+  if (gap > MIN_TAB_GAP) return true;
+
+  const pair = previous.text + glyph.text;
+  return !UNSPACED_CHARACTER.test(pair) && !(style.hasSpaceGlyphs && SHAPED_CHARACTER.test(pair));
+}
+
+/** Returns the glyphs' texts, with a space for each gap between words. */
+function insertSpaces(glyphs: Glyph[], style: PageStyle): string[] {
+  const gaps = getAdjacentPairs(glyphs).map((pair) => getGap(...pair));
+  const letterSpacing = gaps.length > 2 ? Math.min(getMedian(gaps), MAX_LETTER_SPACING) : 0;
+
+  const texts: string[] = [];
+  glyphs.forEach((glyph, index) => {
+    if (index > 0 && isWordGap(glyphs[index - 1], glyph, letterSpacing, style)) texts.push(" ");
+    texts.push(glyph.text);
+  });
+  return texts;
+}
+
+export function createLineText(glyphs: Glyph[], style: PageStyle): string {
+  if (!style.isRightToLeft && !glyphs.some(isRightToLeftLetter)) {
+    return insertSpaces(glyphs, style).join("");
+  }
+  // The drawing order of right-to-left text differs between producers; its positions do not.
+  const visualGlyphs = [...glyphs].sort((a, b) => a.left + a.right - b.left - b.right);
+  const isRightToLeftLine = style.isRightToLeft || isMostlyRightToLeft(glyphs);
+  return joinInLogicalOrder(insertSpaces(visualGlyphs, style), isRightToLeftLine && glyphs.some(isRightToLeftLetter));
+}

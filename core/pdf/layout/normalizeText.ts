@@ -1,0 +1,32 @@
+import { UNSPACED_CHARACTER } from "../scripts";
+
+/** Ligatures, Kangxi radicals, and Arabic and vertical presentation forms. */
+const PRESENTATION_FORMS =
+  /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE18\uFE31-\uFE48\uFE70-\uFEFC]/g;
+
+/** Control codes, glyphs without a Unicode mapping, and direction marks. */
+const UNREADABLE_CHARACTERS =
+  /[\p{Cc}\p{Co}\p{Cs}\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF\uFFFC-\uFFFF]/gu;
+
+/** Symbol fonts map their bullets to private-use code points. */
+const SYMBOL_BULLET = /^\s*[\uF000-\uF0FF](?=\s)/;
+
+const DOT_LEADER = /(?: ?[.·]){5,}/g;
+
+const SPACE_IN_UNSPACED_TEXT = new RegExp(
+  `(?<=${UNSPACED_CHARACTER.source}) (?=${UNSPACED_CHARACTER.source})`,
+  "gu",
+);
+
+/** Replaces what only concerns print with the characters that a learner would type. */
+export function normalizeLineText(text: string): string {
+  return text
+    .replace(SYMBOL_BULLET, "•")
+    .replace(UNREADABLE_CHARACTERS, "")
+    .replace(PRESENTATION_FORMS, (character) => character.normalize("NFKC"))
+    .replace(DOT_LEADER, " … ")
+    .replace(/ {2,}/g, " ")
+    .replace(SPACE_IN_UNSPACED_TEXT, "")
+    .normalize("NFC")
+    .trim();
+}

@@ -1,0 +1,59 @@
+import { getAdjacentPairs, getMatchRatio } from "../arrays";
+import type { Line } from "../layout/types";
+import { HANGUL_SYLLABLE } from "../scripts";
+
+const SYLLABLE_PAIR = /([가-힣])(?=( ?)([가-힣]))/g;
+
+/** Particles and verb endings, which never start a word. */
+const SUFFIX =
+  /^(은|는|을|를|가|의|에|에서|에게|으로|로|와|과|도|고|며|면|다|요|서|게|지|니다|습니다|니까|었다|였다|았다)(?![가-힣])/;
+
+/** Below this ratio of wraps inside a word, a document is taken to wrap only between words. */
+const MIN_WORD_SPLIT_RATIO = 0.2;
+
+type SpacingCounts = { spaced: number; joined: number };
+
+/** Counts the spaces after each syllable ("가_"), before it ("_가") and within each pair. */
+function countSpacings(lines: Line[]): Map<string, SpacingCounts> {
+  const countsByContext = new Map<string, SpacingCounts>();
+  for (const { text } of lines) {
+    for (const [, first, space, second] of text.matchAll(SYLLABLE_PAIR)) {
+      for (const context of getContexts(first, second)) {
+        const counts = countsByContext.get(context) ?? { spaced: 0, joined: 0 };
+        counts[space ? "spaced" : "joined"] += 1;
+        countsByContext.set(context, counts);
+      }
+    }
+  }
+  return countsByContext;
+}
+
+function getContexts(first: string, second: string): string[] {
+  return [`${first}_`, `_${second}`, first + second];
+}
+
+function isBetweenSyllables(line: Line, nextLine: Line): boolean {
+  return HANGUL_SYLLABLE.test(line.text.slice(-1)) && HANGUL_SYLLABLE.test(nextLine.text[0]);
+}
+
+/**
+ * Korean separates words with spaces, but may wrap after any syllable. Returns a function that
+ * tells whether a wrap splits a word, judging by how the document spaces the same syllables.
+ */
+export function createKoreanSplitDetector(lines: Line[]): (line: Line, nextLine: Line) => boolean {
+  const wraps = getAdjacentPairs(lines).filter((pair) => isBetweenSyllables(...pair));
+  if (getMatchRatio(wraps, ([line]) => line.hasTrailingSpace) > 0.25) {
+    return (line, nextLine) => isBetweenSyllables(line, nextLine) && !line.hasTrailingSpace;
+  }
+
+  const countsByContext = countSpacings(lines);
+  const isLikelySplit = (line: Line, nextLine: Line): boolean => {
+    const splitOdds = getContexts(line.text.slice(-1), nextLine.text[0])
+      .flatMap((context) => countsByContext.get(context) ?? [])
+      .reduce((odds, { joined, spaced }) => (odds * (joined / 2 + 0.25)) / (spaced + 0.25), 1);
+    return SUFFIX.test(nextLine.text) || splitOdds > 1;
+  };
+  const splitsWords = getMatchRatio(wraps, (pair) => isLikelySplit(...pair)) > MIN_WORD_SPLIT_RATIO;
+  return (line, nextLine) =>
+    splitsWords && isBetweenSyllables(line, nextLine) && isLikelySplit(line, nextLine);
+}

@@ -1,0 +1,99 @@
+import { getAdjacentPairs, getQuantile, groupConsecutive } from "../arrays";
+import { getHorizontalGap } from "../layout/boxes";
+import type { Line } from "../layout/types";
+import { SENTENCE_END, UNSPACED_CHARACTER } from "../scripts";
+import { LINE_END_HYPHEN } from "./hyphens";
+
+// In ems.
+const MAX_LINE_SPACING = 2.6;
+const MIN_PARAGRAPH_SPACING = 0.25;
+const MIN_INDENT = 0.8;
+const MIN_COLUMN_WIDTH = 8;
+
+const MAX_FONT_SIZE_RATIO = 1.12;
+
+/** The right margin at a line is the furthest end among this many lines on each side. */
+const MARGIN_LINE_COUNT = 6;
+
+const BULLET = /^([•◦▪■□●○◆◇▶►‣※①-⑳]|\p{Ll}\) )/u;
+const NUMBER_OR_DASH = /^(\(?\p{Nd}{1,2}[.)] |[-–—*])/u;
+const LOWERCASE_START = /^[("“«¿¡]?\p{Ll}/u;
+
+/** Chinese and Japanese have no letter case, but a comma or a particle shows an open clause. */
+const OPEN_CLAUSE_END = /[、，はがをにのとでもへてら]$/;
+
+/** How a line follows the previous one: only a "wrap" was made by the typesetter. */
+export type LineBreak = "wrap" | "line" | "paragraph";
+
+type ColumnLine = Line & { isColumnStart: boolean; isIndented: boolean; rightMargin: number };
+
+function isInSameColumn(previous: Line, line: Line): boolean {
+  return line.baseline > previous.baseline && getHorizontalGap(previous, line) < 4 * line.fontSize;
+}
+
+function measureColumn(lines: Line[]): ColumnLine[] {
+  const getNeighbors = (index: number, count: number): Line[] =>
+    lines.slice(Math.max(index - count, 0), index + count + 1);
+
+  return lines.map((line, index) => ({
+    ...line,
+    isColumnStart: index === 0,
+    isIndented: getNeighbors(index, 1).some(
+      (neighbor) => line.left - neighbor.left > MIN_INDENT * line.fontSize,
+    ),
+    rightMargin: Math.max(...getNeighbors(index, MARGIN_LINE_COUNT).map(({ right }) => right)),
+  }));
+}
+
+function getLineSpacing(previous: Line, line: Line): number {
+  return (line.baseline - previous.baseline) / line.fontSize;
+}
+
+function hasSameFontSize(first: Line, second: Line): boolean {
+  const ratio = first.fontSize / second.fontSize;
+  return Math.max(ratio, 1 / ratio) < MAX_FONT_SIZE_RATIO;
+}
+
+/** Whether the first word of `line` would have fitted at the end of `previous`. */
+function endsEarly(previous: ColumnLine, line: Line): boolean {
+  const [firstWord] = line.text.split(" ", 1);
+  const characterCount = UNSPACED_CHARACTER.test(firstWord[0]) ? 1 : firstWord.length;
+  const wordWidth = ((line.right - line.left) / line.text.length) * characterCount;
+  return previous.rightMargin - previous.right > 1.2 * wordWidth + 1.2 * line.fontSize;
+}
+
+function continuesSentence(previous: Line, line: Line): boolean {
+  return (
+    LOWERCASE_START.test(line.text) ||
+    LINE_END_HYPHEN.test(previous.text) ||
+    OPEN_CLAUSE_END.test(previous.text)
+  );
+}
+
+function classifyBreak(previous: ColumnLine, line: ColumnLine, maxSpacing: number): LineBreak {
+  if (!hasSameFontSize(previous, line) || BULLET.test(line.text)) return "paragraph";
+  if (getLineSpacing(previous, line) > maxSpacing) return "paragraph";
+
+  const isNarrow = previous.right - previous.left < MIN_COLUMN_WIDTH * previous.fontSize;
+  const isDeliberate = endsEarly(previous, line) || (line.isColumnStart && isNarrow);
+  if (SENTENCE_END.test(previous.text)) {
+    return isDeliberate || line.isIndented || NUMBER_OR_DASH.test(line.text) ? "paragraph" : "wrap";
+  }
+  return isDeliberate && !continuesSentence(previous, line) ? "line" : "wrap";
+}
+
+/** Classifies the break between each line of a page and the next. */
+export function classifyLineBreaks(lines: Line[]): LineBreak[] {
+  const pairs = getAdjacentPairs(groupConsecutive(lines, isInSameColumn).flatMap(measureColumn));
+  const stackedPairs = pairs.filter(
+    ([previous, line]) => getLineSpacing(previous, line) > 0.9 && hasSameFontSize(previous, line),
+  );
+
+  return pairs.map(([previous, line]) => {
+    const spacings = stackedPairs
+      .filter(([other]) => hasSameFontSize(other, line))
+      .map((pair) => getLineSpacing(...pair));
+    const normalSpacing = Math.min(getQuantile(spacings, 0.3), MAX_LINE_SPACING);
+    return classifyBreak(previous, line, normalSpacing + MIN_PARAGRAPH_SPACING);
+  });
+}

@@ -1,0 +1,106 @@
+import type { ContractInput } from "@/core/contracts/contract";
+import type { processPdfContract } from "@/core/contracts/pdf";
+import { getPdfFileKey } from "@/core/pdf/importRules";
+import { hasReadableText } from "@/core/pdf/prose/composePages";
+import { choosePdfTitle } from "@/core/pdf/title";
+import { deriveId } from "@/core/records/ids";
+import { MAX_PAGE_LENGTH } from "@/core/records/library";
+import type { CollectionRecord, NewFields } from "@/core/records/types";
+import { truncateText } from "@/core/text/characters";
+import { runRecordTransaction, type RecordTransaction } from "@/functions/sync/recordTransaction";
+import { createEncodedTokens } from "@/functions/text/tokenize";
+
+import { openPdf, type PdfDocument } from "./extractPdfPages";
+import { assembleParts, deleteParts } from "./stagedParts";
+import { failPdfImport } from "./unfinishedImports";
+
+/** The reader opens after the first batch. A batch also fits Firestore's 10 MiB for a commit. */
+const BATCH_PAGE_COUNT = 25;
+
+type ProcessPdfInput = ContractInput<typeof processPdfContract>;
+type PdfImport = ProcessPdfInput & { userId: string; pdf: PdfDocument };
+type ItemState = Pick<NewFields<"libraryItems">, "status" | "failure_code" | "page_count" | "file_key">;
+
+function createItem(transaction: RecordTransaction, pdfImport: PdfImport, state: ItemState): void {
+  transaction.create("libraryItems", pdfImport.item_id, {
+    kind: "pdf",
+    title: choosePdfTitle(pdfImport.pdf.metadataTitle, pdfImport.file_name),
+    lang: pdfImport.lang,
+    created_at: transaction.now,
+    ...state,
+  });
+}
+
+async function createPageBatch(
+  transaction: RecordTransaction,
+  { item_id, lang }: PdfImport,
+  pageTexts: string[],
+  startIndex: number,
+): Promise<void> {
+  const endIndex = Math.min(startIndex + BATCH_PAGE_COUNT, pageTexts.length);
+  for (let index = startIndex; index < endIndex; index++) {
+    const text = truncateText(pageTexts[index], MAX_PAGE_LENGTH);
+    transaction.create("textPages", deriveId("textPage", item_id, index + 1), {
+      item_id,
+      page_no: index + 1,
+      text,
+      tokens: await createEncodedTokens(text, lang),
+    });
+  }
+}
+
+async function saveRemainingPages(pdfImport: PdfImport): Promise<CollectionRecord[]> {
+  const { userId, item_id, pdf } = pdfImport;
+  try {
+    const pageTexts = await pdf.extractPages(pdf.pageCount);
+    for (let index = BATCH_PAGE_COUNT; index < pdf.pageCount; index += BATCH_PAGE_COUNT) {
+      await runRecordTransaction(userId, (transaction) =>
+        createPageBatch(transaction, pdfImport, pageTexts, index),
+      );
+    }
+    return await runRecordTransaction(userId, (transaction) =>
+      transaction.update("libraryItems", item_id, { status: "ready" }),
+    );
+  } catch (error) {
+    await failPdfImport({ userId, itemId: item_id });
+    throw error;
+  }
+}
+
+/**
+ * Turns an upload into a library item, and returns the item's final record. `onItemCreated` gets
+ * the item and its first pages. A file that is refused leaves no record; a scan, a failed item.
+ */
+export async function processPdf(
+  userId: string,
+  input: ProcessPdfInput,
+  onItemCreated: (records: CollectionRecord[]) => void,
+): Promise<CollectionRecord[]> {
+  const upload = { userId, itemId: input.item_id };
+  const pdf = await assembleParts(upload, input.byte_count)
+    .finally(() => deleteParts(upload))
+    .then((bytes) => openPdf(bytes, input.lang));
+  const pdfImport = { ...input, userId, pdf };
+
+  const firstPageTexts = await pdf.extractPages(BATCH_PAGE_COUNT);
+  const isReadable =
+    hasReadableText(firstPageTexts) || hasReadableText(await pdf.extractPages(pdf.pageCount));
+  const hasRemainingPages = isReadable && pdf.pageCount > BATCH_PAGE_COUNT;
+
+  const records = await runRecordTransaction(userId, async (transaction) => {
+    if (!isReadable) {
+      createItem(transaction, pdfImport, { status: "failed", failure_code: "pdf_no_text" });
+      return;
+    }
+    createItem(transaction, pdfImport, {
+      status: hasRemainingPages ? "processing" : "ready",
+      page_count: pdf.pageCount,
+      file_key: getPdfFileKey(input.item_id),
+    });
+    await createPageBatch(transaction, pdfImport, firstPageTexts, 0);
+  });
+  onItemCreated(records);
+
+  if (hasRemainingPages) return saveRemainingPages(pdfImport);
+  return records.filter(({ collection }) => collection === "libraryItems");
+}

@@ -1,0 +1,46 @@
+import { Timestamp, type CollectionReference, type DocumentReference } from "firebase-admin/firestore";
+
+import { PDF_PART_BYTE_COUNT } from "@/core/contracts/pdf";
+import { AppError } from "@/core/errors";
+import { getPartOffsets, validatePdfSize } from "@/core/pdf/importRules";
+import { getDatabase } from "@/functions/platform/firebase";
+
+/** Firestore's TTL policy removes the parts of an abandoned upload after this time. */
+const PART_TTL_MS = 6 * 60 * 60 * 1000;
+
+export type Upload = { userId: string; itemId: string };
+
+function getPartsRef(userId: string): CollectionReference {
+  return getDatabase().collection("uploads").doc(userId).collection("pdfParts");
+}
+
+function getPartRef({ userId, itemId }: Upload, offset: number): DocumentReference {
+  return getPartsRef(userId).doc(`${itemId}-${offset}`);
+}
+
+export async function stagePart(upload: Upload, offset: number, bytes: Buffer): Promise<void> {
+  await getPartRef(upload, offset).set({
+    item_id: upload.itemId,
+    bytes,
+    expires_at: Timestamp.fromMillis(Date.now() + PART_TTL_MS),
+  });
+}
+
+/** Loads one part at a time, so that the file is in memory only once. */
+export async function assembleParts(upload: Upload, byteCount: number): Promise<Uint8Array> {
+  validatePdfSize(byteCount);
+  const bytes = new Uint8Array(byteCount);
+  for (const offset of getPartOffsets(byteCount)) {
+    const part: Buffer | undefined = (await getPartRef(upload, offset).get()).get("bytes");
+    const expectedLength = Math.min(PDF_PART_BYTE_COUNT, byteCount - offset);
+    if (part?.length !== expectedLength) throw new AppError("pdf_upload_incomplete");
+    bytes.set(part, offset);
+  }
+  return bytes;
+}
+
+export async function deleteParts({ userId, itemId }: Upload): Promise<void> {
+  const { docs } = await getPartsRef(userId).where("item_id", "==", itemId).select().get();
+  // Not one batch: deleted documents count toward Firestore's 10 MiB limit for a transaction.
+  await Promise.all(docs.map((part) => part.ref.delete()));
+}
