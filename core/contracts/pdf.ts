@@ -48,8 +48,8 @@ export const processPdfContract = {
   }),
   /** Sent once, with the item and its first pages, as soon as the reader can open. */
   chunk: recordsOutputSchema,
-  /** The finished item. Its other pages arrive by sync: they can exceed a response's size limit. */
-  output: recordsOutputSchema,
+  /** The other pages arrive by sync, because they can exceed the size limit of a response. */
+  output: z.object({}),
 } satisfies Contract;
 
 /** Deletes the staged parts of an import, and its item if there is one already. */

@@ -23,9 +23,10 @@ export function createPdfFunctions(): Record<string, Callable> {
     ),
     processPdf: defineCallable(
       processPdfContract,
-      async ({ userId, input, sendChunk }) => ({
-        records: await processPdf(userId, input, (records) => sendChunk({ records })),
-      }),
+      async ({ userId, input, sendChunk }) => {
+        await processPdf(userId, input, (records) => sendChunk({ records }));
+        return {};
+      },
       { memory: "1GiB", concurrency: 1 },
     ),
     cancelPdfImport: defineCallable(cancelPdfImportContract, async ({ userId, input }) => ({

@@ -19,7 +19,10 @@ const BATCH_PAGE_COUNT = 25;
 
 type ProcessPdfInput = ContractInput<typeof processPdfContract>;
 type PdfImport = ProcessPdfInput & { userId: string; pdf: PdfDocument };
-type ItemState = Pick<NewFields<"libraryItems">, "status" | "failure_code" | "page_count" | "file_key">;
+type ItemState = Pick<
+  NewFields<"libraryItems">,
+  "status" | "failure_code" | "page_count" | "file_key"
+>;
 
 function createItem(transaction: RecordTransaction, pdfImport: PdfImport, state: ItemState): void {
   transaction.create("libraryItems", pdfImport.item_id, {
@@ -49,7 +52,7 @@ async function createPageBatch(
   }
 }
 
-async function saveRemainingPages(pdfImport: PdfImport): Promise<CollectionRecord[]> {
+async function saveRemainingPages(pdfImport: PdfImport): Promise<void> {
   const { userId, item_id, pdf } = pdfImport;
   try {
     const pageTexts = await pdf.extractPages(pdf.pageCount);
@@ -58,7 +61,7 @@ async function saveRemainingPages(pdfImport: PdfImport): Promise<CollectionRecor
         createPageBatch(transaction, pdfImport, pageTexts, index),
       );
     }
-    return await runRecordTransaction(userId, (transaction) =>
+    await runRecordTransaction(userId, (transaction) =>
       transaction.update("libraryItems", item_id, { status: "ready" }),
     );
   } catch (error) {
@@ -68,14 +71,14 @@ async function saveRemainingPages(pdfImport: PdfImport): Promise<CollectionRecor
 }
 
 /**
- * Turns an upload into a library item, and returns the item's final record. `onItemCreated` gets
- * the item and its first pages. A file that is refused leaves no record; a scan, a failed item.
+ * Turns an upload into a library item, and passes it to `onItemCreated` with its first pages.
+ * A scan becomes a failed item. A file that is refused for any other reason leaves no record.
  */
 export async function processPdf(
   userId: string,
   input: ProcessPdfInput,
   onItemCreated: (records: CollectionRecord[]) => void,
-): Promise<CollectionRecord[]> {
+): Promise<void> {
   const upload = { userId, itemId: input.item_id };
   const pdf = await assembleParts(upload, input.byte_count)
     .finally(() => deleteParts(upload))
@@ -101,6 +104,5 @@ export async function processPdf(
   });
   onItemCreated(records);
 
-  if (hasRemainingPages) return saveRemainingPages(pdfImport);
-  return records.filter(({ collection }) => collection === "libraryItems");
+  if (hasRemainingPages) await saveRemainingPages(pdfImport);
 }

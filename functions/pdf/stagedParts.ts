@@ -1,4 +1,8 @@
-import { Timestamp, type CollectionReference, type DocumentReference } from "firebase-admin/firestore";
+import {
+  Timestamp,
+  type CollectionReference,
+  type DocumentReference,
+} from "firebase-admin/firestore";
 
 import { PDF_PART_BYTE_COUNT } from "@/core/contracts/pdf";
 import { AppError } from "@/core/errors";

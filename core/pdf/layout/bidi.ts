@@ -38,7 +38,10 @@ function reorderRightToLeft(texts: string[]): string[] {
 function orientBrackets(text: string): string {
   return text
     .replace(REVERSED_OPENING_BRACKET, (match) => OPENING_BRACKETS[CLOSING_BRACKETS.indexOf(match)])
-    .replace(REVERSED_CLOSING_BRACKET, (match) => CLOSING_BRACKETS[OPENING_BRACKETS.indexOf(match)]);
+    .replace(
+      REVERSED_CLOSING_BRACKET,
+      (match) => CLOSING_BRACKETS[OPENING_BRACKETS.indexOf(match)],
+    );
 }
 
 /** Joins the texts of a line's glyphs, given from left to right, in the order they are read. */

@@ -9,7 +9,9 @@ const REVERSED_LAM_ALEF = /^[اأإآ]ل$/;
 
 /** PDFium inserts spaces and line breaks of its own, which have no extent. */
 function isInferredSpace(character: Glyph): boolean {
-  return isSpace(character) && character.left === character.right && character.top === character.bottom;
+  return (
+    isSpace(character) && character.left === character.right && character.top === character.bottom
+  );
 }
 
 function sharesOrigin(first: Glyph, second: Glyph): boolean {
@@ -21,8 +23,12 @@ function getClusterText(cluster: Glyph[]): string {
   const text = texts.join("");
   // PDFium reverses right-to-left text by character, and with it the letters of each ligature.
   // Those share one box, unlike the letters of an ActualText span, which it leaves in order.
-  const isLigature = cluster.every(({ left, right }) => left === cluster[0].left && right === cluster[0].right);
-  const isReversed = REVERSED_LAM_ALEF.test(text) || (isLigature && RIGHT_TO_LEFT_LETTER.test(text) && !/^ل[اأإآ]$/.test(text));
+  const isLigature = cluster.every(
+    ({ left, right }) => left === cluster[0].left && right === cluster[0].right,
+  );
+  const isReversed =
+    REVERSED_LAM_ALEF.test(text) ||
+    (isLigature && RIGHT_TO_LEFT_LETTER.test(text) && !/^ل[اأإآ]$/.test(text));
   return (isReversed ? texts.reverse().join("") : text).trim() || " ";
 }
 

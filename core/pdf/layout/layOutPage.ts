@@ -1,6 +1,12 @@
 import { groupConsecutive } from "../arrays";
 import { getBoundingBox, mirrorBox } from "./boxes";
-import { getGlyphs, groupFragments, mergeFragments, sharesBaseline, sortFragments } from "./fragments";
+import {
+  getGlyphs,
+  groupFragments,
+  mergeFragments,
+  sharesBaseline,
+  sortFragments,
+} from "./fragments";
 import { createLineText, detectPageStyle, type PageStyle } from "./lineText";
 import { attachMarks } from "./marks";
 import { normalizeLineText } from "./normalizeText";

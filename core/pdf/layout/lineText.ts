@@ -38,7 +38,12 @@ function getGap(previous: Glyph, glyph: Glyph): number {
   return (glyph.originX - previous.right) / Math.max(previous.fontSize, glyph.fontSize);
 }
 
-function isWordGap(previous: Glyph, glyph: Glyph, letterSpacing: number, style: PageStyle): boolean {
+function isWordGap(
+  previous: Glyph,
+  glyph: Glyph,
+  letterSpacing: number,
+  style: PageStyle,
+): boolean {
   const gap = getGap(previous, glyph) - letterSpacing;
   if (gap < (glyph.followsInferredSpace ? MIN_INFERRED_WORD_GAP : MIN_WORD_GAP)) return false;
   if (gap > MIN_TAB_GAP) return true;
@@ -67,5 +72,8 @@ export function createLineText(glyphs: Glyph[], style: PageStyle): string {
   // The drawing order of right-to-left text differs between producers; its positions do not.
   const visualGlyphs = [...glyphs].sort((a, b) => a.left + a.right - b.left - b.right);
   const isRightToLeftLine = style.isRightToLeft || isMostlyRightToLeft(glyphs);
-  return joinInLogicalOrder(insertSpaces(visualGlyphs, style), isRightToLeftLine && glyphs.some(isRightToLeftLetter));
+  return joinInLogicalOrder(
+    insertSpaces(visualGlyphs, style),
+    isRightToLeftLine && glyphs.some(isRightToLeftLetter),
+  );
 }

@@ -1,8 +1,7 @@
 import { UNSPACED_CHARACTER } from "../scripts";
 
 /** Ligatures, Kangxi radicals, and Arabic and vertical presentation forms. */
-const PRESENTATION_FORMS =
-  /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE18\uFE31-\uFE48\uFE70-\uFEFC]/g;
+const PRESENTATION_FORMS = /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE18\uFE31-\uFE48\uFE70-\uFEFC]/g;
 
 /** Control codes, glyphs without a Unicode mapping, and direction marks. */
 const UNREADABLE_CHARACTERS =

@@ -1,6 +1,9 @@
 const CONSONANT = "[\\u0915-\\u0939\\u0958-\\u095F]\\u093C?";
 const VOWEL_SIGN_I = "\u093F";
-const SIGN_BEFORE_CLUSTER = new RegExp(`${VOWEL_SIGN_I}((?:${CONSONANT}\\u094D)*${CONSONANT})`, "g");
+const SIGN_BEFORE_CLUSTER = new RegExp(
+  `${VOWEL_SIGN_I}((?:${CONSONANT}\\u094D)*${CONSONANT})`,
+  "g",
+);
 const SIGN_AT_WORD_START = new RegExp(`(?<=^|\\s)${VOWEL_SIGN_I}`, "g");
 
 /** Up to this ratio, signs at the start of a word are taken for typing errors. */

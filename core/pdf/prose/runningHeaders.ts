@@ -27,7 +27,10 @@ function findMarginLines({ lines, height }: PageLayout, bodySize: number): Line[
   const isFooter = (line: Line): boolean => line.pageTop > (1 - MARGIN_HEIGHT) * height;
 
   // The last band is never a header: a page may have just one line, at its top.
-  const headerBands = bands.slice(0, -1).slice(0, 1).filter((band) => band.every(isHeader));
+  const headerBands = bands
+    .slice(0, -1)
+    .slice(0, 1)
+    .filter((band) => band.every(isHeader));
   const footerBands = bands.slice(-2).filter((band) => band.every(isFooter));
   return [...headerBands, ...footerBands].filter(isShallow).flat();
 }

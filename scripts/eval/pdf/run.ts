@@ -46,7 +46,9 @@ function reportFile(entry: ManifestEntry, { outcome, pageTexts }: Extraction): S
   );
   const foundCount = entry.phrases.length - missingPhrases.length;
 
-  console.log(`${entry.file.padEnd(32)} ${outcome.padEnd(9)} ${foundCount}/${entry.phrases.length}`);
+  console.log(
+    `${entry.file.padEnd(32)} ${outcome.padEnd(9)} ${foundCount}/${entry.phrases.length}`,
+  );
   if (!isOutcomeCorrect) console.log(`  expected ${entry.outcome} with ${entry.pages} pages`);
   for (const { page, text } of missingPhrases) console.log(`  missing on page ${page}: ${text}`);
   return { isOutcomeCorrect, foundCount };

@@ -1,0 +1,65 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+
+import { isRightToLeft } from "@/core/languages";
+import type { LibraryItem } from "@/core/records/types";
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { LoadingState } from "@/src/components/ui/LoadingState";
+import { useServices } from "@/src/hooks/useServices";
+import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+
+import { PageButtons } from "./PageButtons";
+import { PdfPageView } from "./PdfPageView";
+
+const MISSING_FILE_NOTICE = {
+  icon: "mobile-alt",
+  title: "The original is on another device",
+  message: "A PDF file stays on the device that imported it. You can still read its text here.",
+};
+
+const RENDER_ERROR_NOTICE = {
+  icon: "exclamation-circle",
+  title: "This page can't be shown",
+  message: "The original file couldn't be opened. You can still read its text.",
+};
+
+type OriginalPageViewerProps = { item: LibraryItem; initialPage: number };
+
+export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { mediaStore } = useServices();
+  const pageCount = item.page_count ?? 1;
+  const [page, setPage] = useState(initialPage >= 1 ? Math.min(initialPage, pageCount) : 1);
+  const [hasRenderError, setHasRenderError] = useState(false);
+  const { data: uri, isPending } = useQuery({
+    queryKey: ["mediaUrl", item.file_key],
+    queryFn: () => (mediaStore && item.file_key ? mediaStore.url(item.file_key) : null),
+    gcTime: 0,
+  });
+
+  if (isPending) return <LoadingState />;
+  if (!uri || hasRenderError) {
+    return (
+      <EmptyState {...(uri === null ? MISSING_FILE_NOTICE : RENDER_ERROR_NOTICE)}>
+        <Button label="Back to the text" variant="secondary" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <PdfPageView
+        uri={uri}
+        page={page}
+        onPageChange={setPage}
+        onError={() => setHasRenderError(true)}
+      />
+      <PageButtons
+        page={page}
+        pageCount={pageCount}
+        isLeftward={isRightToLeft(item.lang) || item.vertical}
+        onPageChange={setPage}
+      />
+    </>
+  );
+}
