@@ -1,10 +1,11 @@
 import FontAwesome5 from "@expo/vector-icons/FontAwesome5";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { onAuthStateChanged, type User } from "firebase/auth";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 
-import { useServices } from "@/src/hooks/useServices";
+import { DeviceCleanupTask } from "@/src/components/account/DeviceCleanupTask";
+import { usePendingLink } from "@/src/hooks/usePendingLink";
+import { useSignedInUserId } from "@/src/hooks/useSignedInUserId";
 import { FONT_ASSETS } from "@/src/theme/typography";
 
 import { QueryProvider } from "./QueryProvider";
@@ -17,12 +18,10 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until fonts and the stored sign-in are loaded, then picks the flow. */
 export function AuthGate(): ReactElement | null {
-  const { auth } = useServices();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...FontAwesome5.font });
-  const [user, setUser] = useState<User | null>();
-  const isReady = (areFontsLoaded || fontError !== null) && user !== undefined;
-
-  useEffect(() => onAuthStateChanged(auth, setUser), [auth]);
+  const userId = useSignedInUserId();
+  const pendingLink = usePendingLink(Boolean(userId));
+  const isReady = (areFontsLoaded || fontError !== null) && userId !== undefined;
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -30,10 +29,11 @@ export function AuthGate(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <QueryProvider key={user?.uid}>
-      {user ? (
-        <SessionProvider user={user}>
-          <SignedInApp />
+    <QueryProvider key={userId}>
+      <DeviceCleanupTask userId={userId} />
+      {userId ? (
+        <SessionProvider userId={userId}>
+          <SignedInApp initialUrl={pendingLink} />
         </SessionProvider>
       ) : (
         <StackNavigator routes={SIGNED_OUT_ROUTES} />

@@ -15,7 +15,7 @@ import { ThemeProvider } from "@/src/theme/ThemeProvider";
 import { SIGNED_IN_ROUTES } from "./routes/signedInRoutes";
 import { StackNavigator } from "./StackNavigator";
 
-export function SignedInApp(): ReactElement {
+export function SignedInApp({ initialUrl }: { initialUrl: string | null }): ReactElement {
   const targetLang = useStoreSelector((store) => store.getRecords("profiles").at(0)?.target_lang);
 
   return (
@@ -23,7 +23,7 @@ export function SignedInApp(): ReactElement {
       <AccountGuard>
         {targetLang ? (
           <ChatQueueProvider>
-            <StackNavigator routes={SIGNED_IN_ROUTES}>
+            <StackNavigator routes={SIGNED_IN_ROUTES} initialUrl={initialUrl}>
               <ReminderTask />
               <MeaningBackfillTask />
               <MediaCleanupTask />

@@ -1,9 +1,16 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, PropsWithChildren, ReactElement } from "react";
 
 import type { RouteDefinition, StackParamList } from "@/src/navigation/routes";
 import { useTheme } from "@/src/theme/ThemeProvider";
+
+const URL_ORIGIN_PATTERN = /^(verbena:\/\/|https?:\/\/[^/]+)/;
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -18,21 +25,34 @@ function createLinking(routes: RouteDefinition[]): LinkingOptions<StackParamList
   };
 }
 
-type StackNavigatorProps = PropsWithChildren<{ routes: RouteDefinition[] }>;
+type StackNavigatorProps = PropsWithChildren<{
+  routes: RouteDefinition[];
+  /** Opened instead of the current URL, which the sign-in screens may have replaced. */
+  initialUrl?: string | null;
+}>;
 
 /** `children` render beside the navigator, with access to the navigation container. */
-export function StackNavigator({ routes, children }: StackNavigatorProps): ReactElement {
+export function StackNavigator({
+  routes,
+  initialUrl,
+  children,
+}: StackNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
   const theme = {
     ...DefaultTheme,
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.canvas },
   };
+  const linking = createLinking(routes);
+  const initialState = initialUrl
+    ? getStateFromPath(initialUrl.replace(URL_ORIGIN_PATTERN, ""), linking.config)
+    : undefined;
 
   return (
     <NavigationContainer
       theme={theme}
-      linking={createLinking(routes)}
+      linking={linking}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

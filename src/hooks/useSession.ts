@@ -1,11 +1,10 @@
-import type { User } from "firebase/auth";
 import { createContext, use, useSyncExternalStore } from "react";
 
 import type { SyncEngine, SyncStatus } from "@/src/services/SyncEngine";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
 /** What exists while a learner is signed in. */
-export type Session = { user: User; store: RecordStore; syncEngine: SyncEngine };
+export type Session = { store: RecordStore; syncEngine: SyncEngine };
 
 export const SessionContext = createContext<Session | null>(null);
 

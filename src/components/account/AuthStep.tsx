@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Header } from "@/src/components/ui/Header";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
+import { Text } from "@/src/components/ui/Text";
+
+type AuthStepProps = PropsWithChildren<{ title: string; description: string }>;
+
+/** The layout of every signed-out screen after the first. */
+export function AuthStep({ title, description, children }: AuthStepProps): ReactElement {
+  return (
+    <Screen background="card">
+      <Header />
+      <ScrollContent>
+        <Text variant="display" role="heading">
+          {title}
+        </Text>
+        <Text color="muted" style={styles.description}>
+          {description}
+        </Text>
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginBottom: 8 },
+});

@@ -1,0 +1,38 @@
+import { useEffect, type ReactElement } from "react";
+
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
+import { StartupScreen } from "@/src/components/startup/StartupScreen";
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { Screen } from "@/src/components/ui/Screen";
+import { useToast } from "@/src/hooks/useToast";
+
+import { useAccountDeletion } from "./useAccountDeletion";
+import { useSignOutAndClear } from "./useSignOutAndClear";
+
+/** Repeats the deletion, in case it failed half-way on the server, and clears this device. */
+export function DeletedAccountScreen(): ReactElement {
+  const { mutate: deleteAccount, error } = useAccountDeletion();
+  const signOutAndClear = useSignOutAndClear();
+  const { showError } = useToast();
+
+  useEffect(() => deleteAccount(), [deleteAccount]);
+
+  if (!error) return <StartupScreen message="Deleting your account…" />;
+  return (
+    <Screen>
+      <EmptyState
+        icon="exclamation-triangle"
+        title="Your account isn't fully deleted yet"
+        message={getErrorMessage(error)}
+      >
+        <Button label="Try again" onPress={() => deleteAccount()} />
+        <Button
+          label="Sign out"
+          variant="text"
+          onPress={() => signOutAndClear().catch(showError)}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
+import { Banner } from "@/src/components/ui/Banner";
+
+export function FormError({ error }: { error: Error | null }): ReactElement | null {
+  return error && <Banner tone="error" message={getErrorMessage(error)} />;
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from "react";
+import { z } from "zod";
+
+import { FormError } from "@/src/components/account/FormError";
+import { useAccountDeletion } from "@/src/components/account/useAccountDeletion";
+import { useAuthForm } from "@/src/components/account/useAuthForm";
+import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { FormTextField } from "@/src/components/ui/FormTextField";
+import { ListRow } from "@/src/components/ui/ListRow";
+
+const formSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .regex(/^delete$/i, "Type the word DELETE to go on."),
+});
+
+export function DeleteAccountRow(): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <ListRow title="Delete account" titleColor="bad" onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && <DeleteAccountDialog onCancel={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}
+
+function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactElement {
+  const deletion = useAccountDeletion();
+  const { form, submit, isSubmitting, formError } = useAuthForm(
+    formSchema,
+    { confirmation: "" },
+    () => deletion.mutateAsync(),
+  );
+
+  return (
+    <ConfirmDialog
+      title="Delete your account?"
+      message="All your words, conversations, library and progress will be erased, on every device. This can't be undone."
+      confirmLabel="Delete everything"
+      isConfirming={isSubmitting}
+      onConfirm={submit}
+      onCancel={() => {
+        // A deletion that has started cannot be cancelled.
+        if (!isSubmitting) onCancel();
+      }}
+    >
+      <FormTextField
+        control={form.control}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormError error={formError} />
+    </ConfirmDialog>
+  );
+}

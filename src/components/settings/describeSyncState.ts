@@ -1,0 +1,19 @@
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
+import { AppError } from "@/core/errors";
+import { formatCount, formatPastTime } from "@/core/text/format";
+import type { SyncStatus } from "@/src/services/SyncEngine";
+
+type SyncState = SyncStatus & { isOnline: boolean; unsentChangeCount: number };
+
+export function describeSyncState(state: SyncState, now: number): string {
+  const { isOnline, isSyncing, errorCode, lastSyncedAt, unsentChangeCount } = state;
+  const outboxSummary =
+    unsentChangeCount > 0
+      ? `${formatCount(unsentChangeCount, "change is", "changes are")} waiting to be sent.`
+      : "Nothing is waiting to be sent.";
+
+  if (!isOnline) return `You're offline. ${outboxSummary}`;
+  if (errorCode) return `${getErrorMessage(new AppError(errorCode))} ${outboxSummary}`;
+  if (isSyncing || unsentChangeCount > 0 || lastSyncedAt === null) return "Syncing…";
+  return `Up to date as of ${formatPastTime(lastSyncedAt, now)}`;
+}
