@@ -1,9 +1,9 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import type { Auth } from "firebase/auth";
 
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { AppError } from "@/core/errors";
 import type { PlanId } from "@/core/plans";
-import type { FunctionsClient } from "@/src/services/firebase/functionsClient";
 import type { Subscriptions, SubscriptionStatus } from "@/src/services/Subscriptions";
 
 import { storeNotificationContract } from "./storeNotificationContract";
