@@ -1,4 +1,5 @@
 import { SAMPLE_TEXT_GLOSSARY } from "@/dev/samples/glossary";
+import conversationGlossary from "@/dev/seed/conversations/glossary.json";
 import { TUTOR_GLOSSARY } from "@/dev/tutor/glossary";
 import { SAMPLE_VIDEO_GLOSSARY } from "@/dev/video/glossary";
 
@@ -9,6 +10,7 @@ import { GlossaryIndex } from "./GlossaryIndex";
 export const standInGlossary = new GlossaryIndex([
   commonWords,
   TUTOR_GLOSSARY,
+  conversationGlossary,
   SAMPLE_VIDEO_GLOSSARY,
   SAMPLE_TEXT_GLOSSARY,
 ]);

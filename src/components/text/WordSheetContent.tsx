@@ -15,6 +15,7 @@ import { MeaningSection } from "./MeaningSection";
 import { SaveStatusRow } from "./SaveStatusRow";
 import { SelectionSteps } from "./SelectionSteps";
 import { SentenceCard } from "./SentenceCard";
+import { useFocusOnMount } from "./useFocusOnMount";
 import { useSelectedMeaning } from "./useSelectedMeaning";
 import type { SelectedWord, WordSelection } from "./WordSelection";
 
@@ -25,6 +26,9 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
   const { lang } = passage;
   const navigation = useAppNavigation();
   const scrollView = useRef<ScrollView>(null);
+  const heading = useRef<View>(null);
+  useFocusOnMount(heading);
+
   const savedWord = useRecord("words", wordId);
   const lookup = useSelectedMeaning(selectedWord, savedWord);
   const meaning = lookup.status === "found" ? lookup.meaning : undefined;
@@ -39,7 +43,10 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
         onContentSizeChange={() => isSentenceShown && scrollView.current?.scrollToEnd()}
       >
         <View style={styles.row}>
-          <TermHeading word={{ ...meaning, term, lang, reading: reading ?? meaning?.reading }} />
+          <TermHeading
+            ref={heading}
+            word={{ ...meaning, term, lang, reading: reading ?? meaning?.reading }}
+          />
           <SpeakButton text={term} lang={lang} isTinted />
           {savedWord && <StarButton word={savedWord} />}
         </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Meaning } from "@/core/contracts/dictionary";
@@ -8,16 +8,16 @@ import { Text } from "@/src/components/ui/Text";
 
 const LONG_TERM_LENGTH = 14;
 
-type TermHeadingProps = { word: Pick<Word, "term" | "lang"> & Partial<Meaning> };
+type TermHeadingProps = { word: Pick<Word, "term" | "lang"> & Partial<Meaning>; ref?: Ref<View> };
 
 /** A term above its reading, base form and grammar note. It takes the free width of a row. */
-export function TermHeading({ word }: TermHeadingProps): ReactElement {
+export function TermHeading({ word, ref }: TermHeadingProps): ReactElement {
   const { term, lang, reading, base_form, grammar_note } = word;
   const isInflected = base_form && termKey(base_form, lang) !== termKey(term, lang);
   const details = [reading, isInflected && base_form, grammar_note].filter(Boolean).join(" · ");
 
   return (
-    <View style={styles.heading}>
+    <View ref={ref} accessible tabIndex={-1} style={styles.heading}>
       <Text
         variant="term"
         role="heading"

@@ -9,10 +9,11 @@ import { ListRow } from "@/src/components/ui/ListRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { SpeakButton } from "@/src/components/ui/SpeakButton";
-import { Text } from "@/src/components/ui/Text";
 import { useRecord } from "@/src/hooks/useRecords";
 import { openLibraryItem } from "@/src/navigation/openLibraryItem";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
+
+import { ExampleText } from "./ExampleText";
 
 function formatPosition(item: LibraryItem, position: number | null): string | undefined {
   if (position === null) return undefined;
@@ -38,9 +39,7 @@ export function WordContextSection({ word }: { word: Word }): ReactElement | nul
       <RowGroup>
         {example ? (
           <View style={styles.exampleRow}>
-            <Text variant="reading" lang={lang} style={styles.example}>
-              {example}
-            </Text>
+            <ExampleText word={word} style={styles.example} />
             <SpeakButton text={example} lang={lang} label="Listen to the sentence" />
           </View>
         ) : null}
