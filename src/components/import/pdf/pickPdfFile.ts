@@ -1,9 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 
 import { validatePdfSignature, validatePdfSize } from "@/core/pdf/importRules";
+import { readPickedFile } from "@/src/components/import/readPickedFile";
 import type { PdfFile } from "@/src/services/pdfImport";
-
-import { readPickedFile } from "./readPickedFile";
 
 /** Resolves to null if the picker is dismissed. Rejects a file that is too large or not a PDF. */
 export async function pickPdfFile(): Promise<PdfFile | null> {
