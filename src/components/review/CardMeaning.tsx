@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Divider } from "@/src/components/ui/Divider";
 import { Text } from "@/src/components/ui/Text";
+import { ExampleText } from "@/src/components/words/ExampleText";
 import { useProfile, useRecord } from "@/src/hooks/useRecords";
 
 export function CardMeaning({ wordId }: { wordId: string }): ReactElement | null {
@@ -33,11 +34,7 @@ export function CardMeaning({ wordId }: { wordId: string }): ReactElement | null
           </Text>
         )}
       </View>
-      {word.example ? (
-        <Text variant="reading" lang={word.lang} isCentered>
-          {word.example}
-        </Text>
-      ) : null}
+      <ExampleText word={word} isCentered />
       {source && (
         <Text variant="caption" color="muted" lang={source.lang} isCentered>
           {source.title}

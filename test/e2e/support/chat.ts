@@ -20,11 +20,13 @@ export function getConversationRow(page, title) {
 
 /** Returns the bubbles' texts from top to bottom, which is not their order in the DOM. */
 export function readThread(page) {
-  return page.getByTestId(/^(user|assistant)-text$/).evaluateAll((elements) =>
-    elements
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((element) => element.textContent),
-  );
+  return page
+    .getByTestId(/^(user|assistant)-text$/)
+    .evaluateAll((elements) =>
+      elements
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((element) => element.textContent),
+    );
 }
 
 /** Seeds a conversation, signs in, opens it from the list, and returns its id. */
