@@ -1,4 +1,5 @@
 import type { OpenAI } from "openai";
+import type { Stream } from "openai/streaming";
 
 import { ModelFailure } from "./modelFailure";
 
@@ -10,14 +11,12 @@ type StreamOptions = {
   onContent: (content: string) => void;
 };
 
-/** Returns the content of one streamed completion, provided that the model finished it. */
-export async function streamCompletion(
-  client: OpenAI,
-  body: OpenAI.ChatCompletionCreateParamsStreaming,
-  { signal, idleTimeoutMs, onContent }: StreamOptions,
-): Promise<string> {
-  const stream = await client.chat.completions.create(body, { signal });
+type Completion = { content: string; finishReason: string | undefined };
 
+async function readEventStream(
+  stream: Stream<OpenAI.ChatCompletionChunk>,
+  { idleTimeoutMs, onContent }: StreamOptions,
+): Promise<Completion> {
   let content = "";
   let finishReason: string | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -36,6 +35,27 @@ export async function streamCompletion(
   } finally {
     clearTimeout(idleTimer);
   }
+  return { content, finishReason };
+}
+
+/** Reads the answer of a server or proxy that ignores `stream: true`. */
+async function readJsonBody(response: Response): Promise<Completion> {
+  const body: Partial<OpenAI.ChatCompletion> = await response.json();
+  const choice = body.choices?.at(0);
+  return { content: choice?.message.content ?? "", finishReason: choice?.finish_reason };
+}
+
+/** Returns the content of one completion, provided that the model finished it. */
+export async function streamCompletion(
+  client: OpenAI,
+  body: OpenAI.ChatCompletionCreateParamsStreaming,
+  options: StreamOptions,
+): Promise<string> {
+  const request = client.chat.completions.create(body, { signal: options.signal });
+  const { data: stream, response } = await request.withResponse();
+  const { content, finishReason } = response.headers.get("content-type")?.includes("json")
+    ? await readJsonBody(response)
+    : await readEventStream(stream, options);
 
   // An aborted stream and an error body under HTTP 200 both end without an exception.
   if (!finishReason) throw new ModelFailure("transient");

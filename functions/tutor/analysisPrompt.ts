@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { ConversationContext } from "@/core/contracts/tutor";
 import type { LanguageCode } from "@/core/languages";
+import { MAX_FIX_COUNT } from "@/core/records/conversation";
 import { getGrammarPatterns } from "@/core/tutor/grammar";
 import type { Prompt } from "@/functions/ai/modelClient";
 import { getLanguageName, QUOTED_DATA_RULE, quoteData } from "@/functions/ai/prompts";
@@ -10,6 +11,7 @@ import { requiredTextSchema } from "./modelText";
 import type { LearnerTurn } from "./Tutor";
 
 const UNLISTED_PATTERN_KEY = "other";
+const MAX_CORRECT_PATTERN_COUNT = 3;
 
 export type AnalysisOutput = {
   is_native_language: boolean;
@@ -19,20 +21,24 @@ export type AnalysisOutput = {
   translation: string;
 };
 
+/**
+ * `enum` and `maxItems` are metadata, so they constrain the model without failing the validation
+ * of an otherwise usable answer. Without `maxItems`, a weak model repeats items to the token limit.
+ */
 export function createAnalysisSchema(lang: LanguageCode): z.ZodType<AnalysisOutput> {
   const patternKeys = getGrammarPatterns(lang).map(({ key }) => key);
-  // As metadata, `enum` constrains the model, but an unlisted key does not fail the whole analysis.
+  const fixSchema = z.object({
+    pattern_key: z.string().meta({ enum: [...patternKeys, UNLISTED_PATTERN_KEY] }),
+    label: z.string().trim(),
+    explanation: z.string().trim(),
+  });
   return z.object({
     is_native_language: z.boolean(),
     corrected: requiredTextSchema,
-    fixes: z.array(
-      z.object({
-        pattern_key: z.string().meta({ enum: [...patternKeys, UNLISTED_PATTERN_KEY] }),
-        label: z.string().trim(),
-        explanation: z.string().trim(),
-      }),
-    ),
-    correct_pattern_keys: z.array(z.string().meta({ enum: patternKeys })),
+    fixes: z.array(fixSchema).meta({ maxItems: MAX_FIX_COUNT }),
+    correct_pattern_keys: z
+      .array(z.string().meta({ enum: patternKeys }))
+      .meta({ maxItems: MAX_CORRECT_PATTERN_COUNT }),
     translation: requiredTextSchema,
   });
 }
@@ -54,7 +60,7 @@ function buildSystemPrompt({ lang, native_lang, level }: ConversationContext): s
     `  "pattern_key": one of the pattern keys, or "${UNLISTED_PATTERN_KEY}" for spelling and word choice.`,
     `  "label": the name of that pattern or kind of error, in ${nativeLanguage}.`,
     `  "explanation": why, in one short sentence of plain ${nativeLanguage}.`,
-    '"correct_pattern_keys": an array of up to three pattern keys that the learner clearly used correctly.',
+    `"correct_pattern_keys": an array of up to ${MAX_CORRECT_PATTERN_COUNT} pattern keys that the learner clearly used correctly.`,
     `"translation": the corrected message in ${nativeLanguage}.`,
   ].join("\n");
 }

@@ -28,7 +28,8 @@ const openingSchema = replySchema.extend({ title: z.string().trim() });
 const suggestionsSchema = z.object({
   suggestions: z
     .array(z.object({ text: requiredTextSchema, translation: requiredTextSchema }))
-    .min(1),
+    .min(1)
+    .meta({ minItems: SUGGESTION_COUNT, maxItems: SUGGESTION_COUNT }),
 });
 
 /** Returns an `onPartial` handler that calls `onText` only when the reply has changed. */
