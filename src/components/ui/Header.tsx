@@ -32,7 +32,7 @@ export function Header({ title, titleLang, subtitle, isBar, children }: HeaderPr
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.title}>
             {subtitle}
           </Text>
         ) : null}
