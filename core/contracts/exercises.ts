@@ -1,1 +1,28 @@
-export const EXERCISE_ERROR_CODES = ["source_too_small"] as const;
+import { z } from "zod";
+
+import { languageCodeSchema } from "@/core/languages";
+import { exerciseSetFieldsSchema } from "@/core/records/exercise";
+import { idSchema } from "@/core/records/fields";
+import { collectionRecordsSchema } from "@/core/records/validation";
+
+import type { Contract } from "./contract";
+
+export const EXERCISE_ERROR_CODES = ["source_too_small", "no_starred_words"] as const;
+
+const exerciseSourceSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("words"), lang: languageCodeSchema }),
+  z.object({ kind: z.literal("item"), id: idSchema }),
+  z.object({ kind: z.literal("grammar"), id: idSchema }),
+]);
+export type ExerciseSource = z.infer<typeof exerciseSourceSchema>;
+
+/** Generates and stores an exercise set. The source is read on the server, so sync first. */
+export const generateExercisesContract = {
+  name: "generateExercises",
+  timeoutSeconds: 300,
+  input: z.object({ source: exerciseSourceSchema, types: exerciseSetFieldsSchema.shape.types }),
+  chunk: z.object({ ready_count: z.int() }),
+  output: z.object({ set_id: idSchema, records: collectionRecordsSchema }),
+} satisfies Contract;
+
+export type ExerciseRequest = z.infer<typeof generateExercisesContract.input>;

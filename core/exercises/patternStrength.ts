@@ -1,0 +1,17 @@
+import type { GrammarPattern } from "@/core/records/types";
+
+type PatternCounts = Pick<GrammarPattern, "correct" | "wrong" | "last_seen">;
+
+/** The share of wrong uses, damped so that one slip ranks below a repeated mistake. */
+function calculateWeakness({ correct, wrong }: PatternCounts): number {
+  return wrong / (correct + wrong + 1);
+}
+
+export function sortWeakestFirst<P extends PatternCounts>(patterns: readonly P[]): P[] {
+  return [...patterns].sort(
+    (a, b) =>
+      calculateWeakness(b) - calculateWeakness(a) ||
+      a.correct - b.correct ||
+      b.last_seen - a.last_seen,
+  );
+}
