@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import type { Verdict } from "@/core/exercises/ExerciseRules";
+import { summarizeItem, type ExerciseItem } from "@/core/exercises/items";
+import type { LanguageCode } from "@/core/languages";
+import type { Word } from "@/core/records/types";
+import { BOX_COUNT } from "@/core/records/word";
+import { Button } from "@/src/components/ui/Button";
+import { Petals } from "@/src/components/ui/Petals";
+import { SheetPanel } from "@/src/components/ui/SheetPanel";
+import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
+import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
+import { SCREEN_MARGIN } from "@/src/theme/metrics";
+
+import { NativeLanguageText } from "./NativeLanguageText";
+import type { Feedback } from "./useActiveAttempt";
+
+const VERDICT_TITLES: Record<Verdict, string> = {
+  correct: "Correct",
+  accent_mismatch: "Correct, but mind the accent",
+  incorrect: "Not quite",
+};
+
+/** Keeps an English sentence left to right when it begins with an Arabic word. */
+const LEFT_TO_RIGHT_MARK = "\u200E";
+
+function describeBox({ term, box }: Word): string {
+  const change = box === BOX_COUNT ? "is in the top box" : `moves up to box ${box}`;
+  return `${LEFT_TO_RIGHT_MARK}${term} ${change}`;
+}
+
+type FeedbackPanelProps = {
+  item: ExerciseItem;
+  lang: LanguageCode;
+  feedback: Feedback;
+  continueLabel: string;
+  onContinue: () => void;
+};
+
+export function FeedbackPanel({
+  item,
+  lang,
+  feedback,
+  continueLabel,
+  onContinue,
+}: FeedbackPanelProps): ReactElement {
+  const { verdict, knownWord } = feedback;
+  const title = VERDICT_TITLES[verdict];
+  const solution = verdict === "correct" ? "" : summarizeItem(item).solution;
+  useAnnouncement(`${title}. ${solution} ${item.explanation}`);
+  useKeyboardShortcuts({ Enter: onContinue });
+
+  return (
+    <SheetPanel style={styles.panel}>
+      <ScrollView tabIndex={0} style={styles.scrollArea}>
+        <View role="alert" aria-live="polite" style={styles.message}>
+          <View style={styles.heading}>
+            <View style={styles.titles}>
+              <Text variant="title" color={verdict === "incorrect" ? "bad" : "good"}>
+                {title}
+              </Text>
+              {knownWord && (
+                <Text variant="caption" color="muted">
+                  {describeBox(knownWord)}
+                </Text>
+              )}
+            </View>
+            {knownWord && <Petals filledCount={knownWord.box} size={40} />}
+          </View>
+          {solution ? (
+            <View>
+              <Text variant="caption" color="muted">
+                Right answer
+              </Text>
+              <Text variant="label" lang={lang}>
+                {solution}
+              </Text>
+            </View>
+          ) : null}
+          <NativeLanguageText variant="caption">{item.explanation}</NativeLanguageText>
+        </View>
+      </ScrollView>
+      <Button label={continueLabel} onPress={onContinue} style={styles.button} />
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: "50%", gap: 16 },
+  scrollArea: { flexGrow: 0 },
+  message: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  heading: { flexDirection: "row", alignItems: "center", gap: 12 },
+  titles: { flex: 1 },
+  button: { marginHorizontal: SCREEN_MARGIN },
+});

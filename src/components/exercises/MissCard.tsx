@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { summarizeItem, type ExerciseItem } from "@/core/exercises/items";
+import type { LanguageCode } from "@/core/languages";
+import { Card } from "@/src/components/ui/Card";
+import { Divider } from "@/src/components/ui/Divider";
+import { Text } from "@/src/components/ui/Text";
+
+import { EXERCISE_VIEWS } from "./exerciseViews";
+import { NativeLanguageText } from "./NativeLanguageText";
+
+type MissCardProps = { item: ExerciseItem; lang: LanguageCode; response: string };
+
+export function MissCard({ item, lang, response }: MissCardProps): ReactElement {
+  const { question, solution } = summarizeItem(item);
+  return (
+    <Card style={styles.card}>
+      <Text variant="captionStrong" color="ink">
+        {EXERCISE_VIEWS[item.type].title}
+      </Text>
+      {question ? <NativeLanguageText variant="label">{question}</NativeLanguageText> : null}
+      <View>
+        <Text variant="caption" color="muted">
+          Right answer
+        </Text>
+        <Text variant="reading" color="good" lang={lang}>
+          {solution}
+        </Text>
+      </View>
+      {response ? (
+        <View>
+          <Text variant="caption" color="muted">
+            You answered
+          </Text>
+          <Text variant="reading" lang={lang}>
+            {response}
+          </Text>
+        </View>
+      ) : null}
+      <Divider />
+      <NativeLanguageText variant="caption" color="muted">
+        {item.explanation}
+      </NativeLanguageText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+});

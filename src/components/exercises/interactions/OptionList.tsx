@@ -1,0 +1,47 @@
+import { Fragment, type ReactElement } from "react";
+
+import { Divider } from "@/src/components/ui/Divider";
+import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
+
+import { AnswerOption } from "./AnswerOption";
+import type { AnswerProps } from "./InteractionLayout";
+import type { OptionState } from "./optionAppearances";
+
+type OptionListProps = AnswerProps & {
+  content: { options: string[]; answer: string };
+  /** Draws the options as the lines of a document, inside a card. */
+  isDocument?: boolean;
+};
+
+/** One tap answers the item. On the web, so does the option's number key. */
+export function OptionList({
+  content: { options, answer },
+  isDocument,
+  lang,
+  result,
+  onSubmit,
+}: OptionListProps): ReactElement[] {
+  useKeyboardShortcuts(
+    Object.fromEntries(options.map((option, index) => [index + 1, () => onSubmit(option)])),
+  );
+
+  const getOptionState = (option: string): OptionState => {
+    if (result && option === answer) return "right";
+    return option === result?.response ? "wrong" : "plain";
+  };
+
+  return options.map((option, index) => (
+    <Fragment key={option}>
+      {isDocument && index > 0 && <Divider inset={12} />}
+      <AnswerOption
+        text={option}
+        lang={lang}
+        state={getOptionState(option)}
+        variant={isDocument ? "reading" : "label"}
+        isFlat={isDocument}
+        disabled={result !== undefined}
+        onPress={() => onSubmit(option)}
+      />
+    </Fragment>
+  ));
+}
