@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from "react";
+
+import type { LibraryItem, TextPage } from "@/core/records/types";
+import { MenuRow } from "@/src/components/ui/MenuSheet";
+import { ModalOverlay } from "@/src/components/ui/ModalOverlay";
+import { SheetContent } from "@/src/components/ui/Sheet";
+
+import { useOriginalPageAction, usePracticeActions } from "../useItemActions";
+import type { Paging } from "../usePaging";
+import { BookmarksPanel } from "./BookmarksPanel";
+import { SearchPanel, type SearchResult } from "./SearchPanel";
+
+type ReaderMenuProps = {
+  item: LibraryItem;
+  pages: readonly TextPage[];
+  paging: Paging;
+  lastQuery: string;
+  onSelectSearchResult: (result: SearchResult) => void;
+  onClose: () => void;
+};
+
+/** Its panels share one modal, because iOS cannot present a modal while it dismisses another. */
+export function ReaderMenu({
+  item,
+  pages,
+  paging,
+  lastQuery,
+  onSelectSearchResult,
+  onClose,
+}: ReaderMenuProps): ReactElement {
+  const [panelName, setPanelName] = useState<"Menu" | "Search" | "Bookmarks">("Menu");
+  const originalPageAction = useOriginalPageAction(item, paging.pageNumber);
+  const practiceActions = usePracticeActions(item.id);
+  const navigationActions = originalPageAction
+    ? [originalPageAction, ...practiceActions]
+    : practiceActions;
+
+  const openPage = (pageNumber: number): void => {
+    onClose();
+    paging.jumpToPage(pageNumber);
+  };
+  const openSearchResult = (result: SearchResult): void => {
+    onSelectSearchResult(result);
+    openPage(result.pageNumber);
+  };
+
+  return (
+    <ModalOverlay label={panelName} justifyContent="flex-end" onClose={onClose}>
+      {panelName === "Menu" && (
+        <SheetContent title={item.title} hasRows>
+          <MenuRow label="Search" icon="search" onPress={() => setPanelName("Search")} />
+          <MenuRow label="Bookmarks" icon="bookmark" onPress={() => setPanelName("Bookmarks")} />
+          {navigationActions.map((action) => (
+            <MenuRow
+              key={action.label}
+              {...action}
+              onPress={() => {
+                onClose();
+                action.onPress();
+              }}
+            />
+          ))}
+        </SheetContent>
+      )}
+      {panelName === "Search" && (
+        <SearchPanel
+          lang={item.lang}
+          pages={pages}
+          initialQuery={lastQuery}
+          onSelect={openSearchResult}
+          onClose={onClose}
+        />
+      )}
+      {panelName === "Bookmarks" && (
+        <BookmarksPanel itemId={item.id} lang={item.lang} pages={pages} onSelect={openPage} />
+      )}
+    </ModalOverlay>
+  );
+}
