@@ -10,12 +10,17 @@ export const EMPTY_WORD_FILTER: WordFilter = { box: null, lang: null, isStarredO
 // Records are immutable, so each is folded once and not on every keystroke.
 const searchTextByWord = new WeakMap<Word, string>();
 
+/** Spaces are ignored, because pinyin is typed with and without them. */
+function toUnspacedKey(text: string): string {
+  return toSearchKey(text).replaceAll(" ", "");
+}
+
 /** Returns the searchable fields, each between line breaks, which no query contains. */
 function getSearchText(word: Word): string {
   let searchText = searchTextByWord.get(word);
   if (searchText === undefined) {
-    const fields = [word.term, word.translation, word.base_form, word.reading?.replaceAll(" ", "")];
-    searchText = `\n${fields.map((field) => (field ? toSearchKey(field) : "")).join("\n")}\n`;
+    const fields = [word.term, word.translation, word.base_form ?? "", word.reading ?? ""];
+    searchText = `\n${fields.map(toUnspacedKey).join("\n")}\n`;
     searchTextByWord.set(word, searchText);
   }
   return searchText;
@@ -35,7 +40,7 @@ export function filterWords(words: readonly Word[], filter: WordFilter): Word[] 
  * first, then those that start with `query`. The order of `words` is kept within each group.
  */
 export function searchWords(words: Word[], query: string): Word[] {
-  const key = toSearchKey(cleanTerm(query));
+  const key = toUnspacedKey(cleanTerm(query));
   if (!key) return words;
 
   const patterns = [`\n${key}\n`, `\n${key}`, key];
