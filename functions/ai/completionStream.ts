@@ -5,7 +5,7 @@ import { ModelFailure } from "./modelFailure";
 
 type StreamOptions = {
   signal: AbortSignal;
-  /** The longest gap between chunks. It excludes the first one, which waits for the model to load. */
+  /** The longest gap after a content delta. Loading and reasoning, which come first, may take longer. */
   idleTimeoutMs: number;
   /** Receives the whole content so far. */
   onContent: (content: string) => void;
@@ -22,14 +22,13 @@ async function readEventStream(
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   try {
     for await (const chunk of stream) {
-      clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => stream.controller.abort(), idleTimeoutMs);
-
       const choice = chunk.choices.at(0);
       finishReason = choice?.finish_reason ?? finishReason;
       if (choice?.delta?.content) {
         content += choice.delta.content;
         onContent(content);
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(() => stream.controller.abort(), idleTimeoutMs);
       }
     }
   } finally {
