@@ -1,0 +1,84 @@
+import { randomUUID } from "node:crypto";
+
+import { beforeEach, describe, expect, it, vi } from "vitest";
+
+import { suggestRepliesContract, transcribeContract } from "@/core/contracts/tutor";
+import { AppError } from "@/core/errors";
+import { getEntitlementRef } from "@/functions/account/entitlements";
+import { getUsageRef, loadAllowance, runWithAllowance } from "@/functions/ai/allowance";
+import { CONVERSATION_CONTEXT } from "@/test/doubles/tutorFixtures";
+
+import { createChatSession, createTurn } from "./support/chatSession";
+
+async function setUsedCount(userId, usedCount) {
+  const { date } = await loadAllowance(userId);
+  await getUsageRef(userId).set({ [date]: usedCount });
+}
+
+describe("runWithAllowance", () => {
+  let userId;
+  let callModel;
+  beforeEach(() => {
+    userId = randomUUID();
+    callModel = vi.fn(async () => "answer");
+  });
+
+  it("counts each of several concurrent calls", async () => {
+    await Promise.all(Array.from({ length: 5 }, () => runWithAllowance(userId, callModel)));
+    expect((await loadAllowance(userId)).usedCount).toBe(5);
+  });
+
+  it.each([
+    ["free", 1000],
+    ["plus", 10_000],
+  ])("allows the %s plan exactly %i calls", async (plan, limit) => {
+    await getEntitlementRef(userId).set({ plan });
+    await setUsedCount(userId, limit - 1);
+    await runWithAllowance(userId, callModel);
+
+    await expect(runWithAllowance(userId, callModel)).rejects.toMatchObject({
+      code: "allowance_exceeded",
+      params: { limit },
+    });
+    expect(callModel).toHaveBeenCalledOnce();
+  });
+
+  it("replaces the count of an earlier day", async () => {
+    await getUsageRef(userId).set({ "2020-01-01": 1000 });
+    await runWithAllowance(userId, callModel);
+    expect(Object.values((await getUsageRef(userId).get()).data())).toEqual([1]);
+  });
+
+  it.each([
+    ["ai_unavailable", 0],
+    ["ai_invalid_response", 1],
+  ])("counts a call that fails with %s as %i", async (code, expectedCount) => {
+    callModel.mockRejectedValue(new AppError(code));
+    await expect(runWithAllowance(userId, callModel)).rejects.toMatchObject({ code });
+    expect((await loadAllowance(userId)).usedCount).toBe(expectedCount);
+  });
+});
+
+describe("an exhausted allowance", () => {
+  const recording = { lang: "es", audio_base64: "AAAA", mime_type: "audio/mp4", duration_ms: 900 };
+
+  let session;
+  beforeEach(async () => {
+    session = await createChatSession();
+    await setUsedCount(session.userId, 1000);
+  });
+
+  it("rejects chat", async () => {
+    await expect(session.sendTurn(createTurn())).rejects.toMatchObject({
+      code: "allowance_exceeded",
+    });
+  });
+
+  it.each([
+    { contract: suggestRepliesContract, input: CONVERSATION_CONTEXT },
+    { contract: transcribeContract, input: recording },
+  ])("rejects $contract.name", async ({ contract, input }) => {
+    const { api } = await session.createSignedInClient();
+    await expect(api.call(contract, input)).rejects.toMatchObject({ code: "allowance_exceeded" });
+  });
+});

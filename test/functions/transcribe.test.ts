@@ -1,0 +1,73 @@
+import { afterEach, beforeAll, beforeEach, describe, expect, it } from "vitest";
+
+import { transcribeContract } from "@/core/contracts/tutor";
+import { SPEECH_FAULTS, startSpeechServer } from "@/test/doubles/speechServer";
+import { createLearner, toReleaseContract } from "@/test/harness/learner";
+
+const AUDIO = Buffer.from([0, 1, 2, 253, 254, 255]);
+
+let api;
+let speech;
+beforeAll(async () => {
+  const learner = await createLearner();
+  ({ api } = await learner.createSignedInClient());
+});
+beforeEach(async () => {
+  speech = await startSpeechServer();
+  speech.setResponses({ text: "Hola" });
+});
+afterEach(() => speech.close());
+
+function callTranscribe(overrides = {}) {
+  return api.call(toReleaseContract(transcribeContract), {
+    lang: "es",
+    audio_base64: AUDIO.toString("base64"),
+    mime_type: "audio/mp4",
+    duration_ms: 60_000,
+    ...overrides,
+  });
+}
+
+describe("transcribe", () => {
+  it("uploads the audio with its language and returns the transcript", async () => {
+    expect(await callTranscribe({ lang: "pl" })).toEqual({ text: "Hola" });
+    expect(speech.requests).toMatchObject([
+      { url: "/v1/audio/transcriptions", audio: AUDIO, language: "pl", model: "test-speech-model" },
+    ]);
+  });
+
+  it.each([
+    ["audio/mp4", "recording.m4a"],
+    ["audio/webm;codecs=opus", "recording.webm"],
+  ])("names %s audio %s", async (mime_type, fileName) => {
+    await callTranscribe({ mime_type });
+    expect(speech.requests).toMatchObject([{ fileName }]);
+  });
+
+  it.each([
+    ["a duration over 60 s", { duration_ms: 60_001 }, "audio_too_long"],
+    [
+      "audio over 2 MB",
+      { audio_base64: Buffer.alloc(2_000_001).toString("base64") },
+      "audio_too_long",
+    ],
+    ["empty audio", { audio_base64: "" }, "no_speech"],
+    ["an unknown media type", { mime_type: "text/html" }, "invalid_input"],
+  ])("rejects %s without an upload", async (_description, overrides, code) => {
+    await expect(callTranscribe(overrides)).rejects.toMatchObject({ code });
+    expect(speech.requests).toEqual([]);
+  });
+
+  it.each([
+    ["silence", { text: "[BLANK_AUDIO]" }, "no_speech"],
+    ["a server failure", SPEECH_FAULTS.errorBody, "transcription_failed"],
+  ])("reports %s", async (_description, response, code) => {
+    speech.setResponses(response);
+    await expect(callTranscribe()).rejects.toMatchObject({ code });
+  });
+
+  it("truncates a transcript to the length of a message", async () => {
+    speech.setResponses({ text: "a".repeat(1200) });
+    expect((await callTranscribe()).text).toHaveLength(1000);
+  });
+});
