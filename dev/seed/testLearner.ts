@@ -1,9 +1,15 @@
-import { subDays } from "date-fns/subDays";
 import { formatISO } from "date-fns/formatISO";
+import { subDays } from "date-fns/subDays";
 
 import { deriveProfileId } from "@/core/records/ids";
 import { getAdminAuth } from "@/functions/platform/firebase";
 import { runRecordTransaction } from "@/functions/sync/recordTransaction";
+
+import { seedConversations } from "./conversations";
+import { seedExercises } from "./exercises";
+import { seedLesson } from "./lesson";
+import { seedLibrary } from "./library";
+import { seedWords } from "./words";
 
 export const TEST_LEARNER = { email: "learner@example.com", password: "verbena-dev" };
 
@@ -23,4 +29,9 @@ export async function seedTestLearner(): Promise<void> {
       last_active: formatISO(subDays(transaction.now, 1), { representation: "date" }),
     }),
   );
+  await seedLibrary(userId);
+  await seedLesson(userId);
+  await seedWords(userId);
+  await seedConversations(userId);
+  await seedExercises(userId);
 }
