@@ -3,7 +3,7 @@ import { createExerciseSet } from "@/test/fixtures/exercises";
 
 import { expect, getButton, openTab, signIn } from "./app";
 
-/** Signs in and follows a row of the Practice tab: "Exercises", "Grammar" or "Past results". */
+/** Signs in and follows a row of the Practice tab: "Exercises", "Grammar" or "Past exercises". */
 export async function openPracticeScreen(page, learner, title) {
   await signIn(page, learner);
   await openTab(page, "Practice");
@@ -14,10 +14,10 @@ export function getSetCard(page) {
   return page.getByRole("button", { name: /^My \w+ words/ });
 }
 
-/** Stores a set of `items` and opens it from Past results. */
+/** Stores a set of `items` and opens it from Past exercises. */
 export async function openSet(page, learner, items, setFields) {
   await learner.seed((transaction) => createExerciseSet(transaction, items, setFields));
-  await openPracticeScreen(page, learner, "Past results");
+  await openPracticeScreen(page, learner, "Past exercises");
   await getSetCard(page).click();
 }
 

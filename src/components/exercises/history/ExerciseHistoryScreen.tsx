@@ -33,7 +33,7 @@ export function ExerciseHistoryScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title="Past results">
+      <Header title="Past exercises">
         {sets.length > 0 && <IconButton icon="plus" label="New exercises" onPress={openNewSet} />}
       </Header>
       {sets.length === 0 ? (
