@@ -1,14 +1,19 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import { StyleSheet, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
-/** The scrolling body of a screen, with its margins and a gap between children. */
+/** Room above the keyboard for a `Footer` and a field's error line. */
+const FOCUSED_FIELD_CLEARANCE = 124;
+
+/** The scrolling body of a screen, with its margins. It keeps the focused field in view. */
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[
