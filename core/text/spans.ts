@@ -37,6 +37,11 @@ type SpanLayers = {
   highlights: Highlight[];
 };
 
+/** Returns a React key that stays the same while the spans around `span` change. */
+export function getSpanKey({ start, end }: TextSpan): string {
+  return `${start}-${end}`;
+}
+
 /** Returns a search of ordered, disjoint `ranges` that is linear in total over rising offsets. */
 function createRangeCursor<R extends TextRange>(ranges: R[]): (offset: number) => R | undefined {
   let index = 0;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type GestureResponderEvent } from "react-native";
 
-import type { TextSpan } from "@/core/text/spans";
+import { getSpanKey, type TextSpan } from "@/core/text/spans";
 import { Text, type TextProps } from "@/src/components/ui/Text";
 import type { Colors } from "@/src/theme/theme";
 import { FONTS } from "@/src/theme/typography";
@@ -33,7 +33,7 @@ export function SpanText({
       onSelectOffset(span.start, event.nativeEvent.pageY);
     return (
       <NativeText
-        key={`${span.start}-${span.end}`}
+        key={getSpanKey(span)}
         // Pressable text defaults to a link, which would make each word a screen reader stop.
         accessibilityRole="none"
         onPress={span.isWord && trigger === "press" ? selectWord : undefined}
@@ -49,6 +49,8 @@ export function SpanText({
     <Text
       {...textProps}
       accessible
+      // A screen reader cannot tell struck-out words from the rest, so it gets only the result.
+      aria-label={spans.map((span) => (span.highlight === "removed" ? "" : span.text)).join("")}
       accessibilityActions={[{ name: "chooseWord", label: "Choose a word" }]}
       onAccessibilityAction={onOpenPicker}
     >

@@ -1,6 +1,6 @@
 import type { CSSProperties, MouseEvent, ReactElement } from "react";
 
-import type { TextSpan } from "@/core/text/spans";
+import { getSpanKey, type HighlightKind, type TextSpan } from "@/core/text/spans";
 import { Text } from "@/src/components/ui/Text";
 import { FONTS } from "@/src/theme/typography";
 
@@ -8,6 +8,15 @@ import { PickerButton } from "./PickerButton";
 import { getSpanCss } from "./spanCss";
 import type { SpanTextProps } from "./SpanText";
 import { usePointerHold } from "./usePointerHold";
+
+const CORRECTION_TAGS: Partial<Record<HighlightKind, "ins" | "del">> = {
+  added: "ins",
+  removed: "del",
+};
+const CORRECTION_CSS = {
+  ins: { ...(FONTS.semibold as CSSProperties), paddingInline: 2, textDecorationLine: "none" },
+  del: { paddingInline: 2 },
+};
 
 /** react-native-web has neither `onLongPress` on nested text nor accessibility actions. */
 export function SpanText({
@@ -29,16 +38,16 @@ export function SpanText({
       onSelectOffset(span.start, event.pageY);
     };
     const handlers = trigger === "press" ? { onClick: selectWord } : getHoldHandlers(selectWord);
+    const correctionTag = span.highlight && CORRECTION_TAGS[span.highlight];
+    const Tag = correctionTag ?? "span";
     return (
-      <span
-        key={`${span.start}-${span.end}`}
+      <Tag
+        key={getSpanKey(span)}
         {...(span.isWord && handlers)}
-        style={
-          span.highlight === "added" ? { ...style, ...(FONTS.semibold as CSSProperties) } : style
-        }
+        style={correctionTag ? { ...CORRECTION_CSS[correctionTag], ...style } : style}
       >
         {span.text}
-      </span>
+      </Tag>
     );
   };
 
