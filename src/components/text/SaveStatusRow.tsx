@@ -54,6 +54,6 @@ export function SaveStatusRow({ selection, savedWord }: SaveStatusRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 2 },
+  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 4 },
   label: { flex: 1 },
 });

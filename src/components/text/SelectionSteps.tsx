@@ -10,8 +10,6 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
-const EDGES = ["start", "end"] as const;
-
 type SelectionStepsProps = {
   passage: Passage;
   range: TextRange;
@@ -22,7 +20,6 @@ type SelectionStepsProps = {
 export function SelectionSteps({ passage, range, onResize }: SelectionStepsProps): ReactElement {
   const { colors } = useTheme();
   const steps = getSelectionSteps(passage, range);
-  const rowStyle = [styles.row, isRightToLeft(passage.lang) && styles.reversed];
 
   const renderStep = ({ kind, text, range: nextRange }: SelectionStep): ReactElement => (
     <Touchable
@@ -31,7 +28,7 @@ export function SelectionSteps({ passage, range, onResize }: SelectionStepsProps
         kind === "extend" ? `Add ${text} to the selection` : `Remove ${text} from the selection`
       }
       onPress={() => onResize(nextRange)}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { maxWidth: `${100 / steps.length}%` }]}
     >
       <View style={[styles.pill, { borderColor: colors.line }]}>
         <Icon name={kind === "extend" ? "plus" : "minus"} size={10} />
@@ -43,18 +40,17 @@ export function SelectionSteps({ passage, range, onResize }: SelectionStepsProps
   );
 
   return (
-    <View style={rowStyle}>
-      {EDGES.map((edge) => (
-        <View key={edge} style={rowStyle}>
-          {steps.filter((step) => step.edge === edge).map(renderStep)}
-        </View>
-      ))}
+    <View style={[styles.row, isRightToLeft(passage.lang) && styles.reversed]}>
+      {steps.filter((step) => step.edge === "start").map(renderStep)}
+      <View style={styles.spacer} />
+      {steps.filter((step) => step.edge === "end").map(renderStep)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: "row", justifyContent: "space-between", gap: 6 },
+  row: { flexDirection: "row", gap: 4 },
+  spacer: { flexGrow: 1 },
   reversed: { flexDirection: "row-reverse" },
   touchTarget: {
     flexShrink: 1,

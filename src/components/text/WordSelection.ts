@@ -93,6 +93,12 @@ export class WordSelection extends Observable {
     await this.write((transaction) => this.deleteCreatedWord(transaction));
   }
 
+  /** Protects the added word from being replaced by a resize, before the learner edits it. */
+  keepWord(): void {
+    this.createdWord = null;
+    this.notifyListeners();
+  }
+
   /** Closes the sheet. A saved word stays saved. */
   clear(): void {
     this.selectedWord = null;

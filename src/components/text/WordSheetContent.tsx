@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/ui/Button";
 import { Divider } from "@/src/components/ui/Divider";
 import { IconButton } from "@/src/components/ui/IconButton";
-import { SpeakButton } from "@/src/components/ui/SpeakButton";
 import { StarButton } from "@/src/components/words/StarButton";
 import { TermHeading } from "@/src/components/words/TermHeading";
 import { useRecord } from "@/src/hooks/useRecords";
@@ -35,6 +34,11 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
   const [translatedSentence, setTranslatedSentence] = useState<string | null>(null);
   const isSentenceShown = translatedSentence === example;
 
+  const openEditor = (): void => {
+    selection.keepWord();
+    navigation.navigate("EditWord", { wordId });
+  };
+
   return (
     <>
       <ScrollView
@@ -42,18 +46,18 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
         contentContainerStyle={styles.details}
         onContentSizeChange={() => isSentenceShown && scrollView.current?.scrollToEnd()}
       >
-        <View style={styles.row}>
-          <TermHeading
-            ref={heading}
-            word={{ ...meaning, term, lang, reading: reading ?? meaning?.reading }}
-          />
-          <SpeakButton text={term} lang={lang} isTinted />
+        <TermHeading
+          ref={heading}
+          word={{
+            ...meaning,
+            term,
+            lang,
+            reading: savedWord?.reading ?? reading ?? meaning?.reading,
+          }}
+        >
           {savedWord && <StarButton word={savedWord} />}
-        </View>
-        <MeaningSection
-          lookup={lookup}
-          onAddMeaning={savedWord && (() => navigation.navigate("EditWord", { wordId }))}
-        />
+        </TermHeading>
+        <MeaningSection lookup={lookup} onAddMeaning={savedWord && openEditor} />
         {isSentenceShown && <SentenceCard sentence={example} lang={lang} />}
       </ScrollView>
 

@@ -19,7 +19,7 @@ export function describeLookup(lookup: MeaningLookup): string {
     case "loading":
       return "Looking it up…";
     case "offline":
-      return "The meaning will be filled in when you're back online.";
+      return "The meaning will appear when you're back online.";
     case "unknown":
       return "No meaning found.";
     case "failed":

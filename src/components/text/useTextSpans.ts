@@ -20,6 +20,7 @@ export type TextSpanOptions = {
   shouldMarkSavedWords?: boolean;
 };
 
+/** Keeps the tokens, and so the marks, when only the selection or a highlight changes. */
 function useTokens({ text, lang, encodedTokens }: Passage, start: number, end: number): Token[] {
   "use memo";
   return getTokensInRange({ text, lang, encodedTokens }, { start, end });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { LANGUAGES } from "@/core/languages";
 import type { Word } from "@/core/records/types";
@@ -11,7 +11,6 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { MissingRecordScreen } from "@/src/components/ui/MissingRecordScreen";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
-import { SpeakButton } from "@/src/components/ui/SpeakButton";
 import { useRecord } from "@/src/hooks/useRecords";
 import { useWrite } from "@/src/hooks/useWrite";
 import type { ScreenProps } from "@/src/navigation/routes";
@@ -58,11 +57,9 @@ function WordDetail({ word }: { word: Word }): ReactElement {
       </Header>
       <ScrollContent>
         <Card style={styles.card}>
-          <View style={styles.termRow}>
-            <TermHeading word={word} />
-            <SpeakButton text={word.term} lang={word.lang} isTinted />
+          <TermHeading word={word}>
             <StarButton word={word} />
-          </View>
+          </TermHeading>
           <MeaningText meaning={word} />
           {!word.translation && (
             <Button label="Add a meaning" variant="secondary" isCompact onPress={openEditor} />
@@ -86,5 +83,4 @@ function WordDetail({ word }: { word: Word }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  termRow: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
 });

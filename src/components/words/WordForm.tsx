@@ -77,7 +77,7 @@ export function WordForm({
             control={control}
             name="translation"
             label="Translation"
-            placeholder="Leave empty to have it looked up"
+            placeholder="Looked up if left empty"
             lang={native_lang}
             autoFocus={autoFocusField === "translation"}
             autoCapitalize="none"

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatCount } from "@/core/text/format";
-import { EMPTY_WORD_FILTER, filterWords, searchWords } from "@/core/words/wordSearch";
+import { EMPTY_WORD_FILTER, searchWords } from "@/core/words/wordSearch";
 import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { IconButton } from "@/src/components/ui/IconButton";
@@ -15,6 +15,7 @@ import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { ExportButton } from "./ExportButton";
+import { useFilteredWords } from "./useFilteredWords";
 import { WordFilterBar } from "./WordFilterBar";
 import { WordList } from "./WordList";
 
@@ -24,7 +25,7 @@ export function WordsScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(EMPTY_WORD_FILTER);
 
-  const filteredWords = filterWords(words, filter);
+  const filteredWords = useFilteredWords(filter);
   const results = searchWords(filteredWords, query);
   const openAddWord = (): void => navigation.navigate("AddWord");
   const showAllWords = (): void => {

@@ -78,6 +78,17 @@ test("a phrase replaces the word that the tap added", async () => {
   expect(await getWords()).toMatchObject([{ term: "gato negro" }]);
 });
 
+test("a phrase does not replace a word that the learner went on to edit", async () => {
+  const { selection, tapWord, getWords } = await createSelection({ shouldSaveOnSelect: false });
+  tapWord("gato");
+  await selection.save();
+
+  selection.keepWord();
+  selection.resize(PHRASE_RANGE);
+
+  expect(await getWords()).toMatchObject([{ term: "gato" }, { term: "gato negro" }]);
+});
+
 test("resizing through an existing word leaves it alone", async () => {
   const { selection, tapWord, getWords } = await createSelection({ existingWord: { box: 4 } });
 
