@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import { MAX_CAPTION_FILE_SIZE } from "@/core/contracts/video";
 import { AppError } from "@/core/errors";
-import { readPickedFile } from "@/src/components/import/pdf/readPickedFile";
+import { readPickedFile } from "@/src/components/import/readPickedFile";
 
 function validateFileSize(byteCount: number): void {
   if (byteCount > MAX_CAPTION_FILE_SIZE) throw new AppError("video_captions_too_large");
