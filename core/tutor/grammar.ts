@@ -23,7 +23,7 @@ type Register = {
   example: string;
 };
 
-export type PatternDefinition = { key: string; label: string };
+type PatternDefinition = { key: string; label: string };
 
 type Grammar = {
   registers: Record<Formality, Register>;

@@ -5,6 +5,7 @@ import { AppError, getErrorCode, type ErrorCode } from "@/core/errors";
 import { DAILY_AI_CALL_LIMITS } from "@/core/plans";
 import { loadPlanId } from "@/functions/account/entitlements";
 import { getDatabase } from "@/functions/platform/firebase";
+import { logError } from "@/functions/platform/logging";
 
 /** The server-only document `usage/{uid}`: call counts by UTC date. */
 const usageSchema = z.record(z.iso.date(), z.int()).catch({});
@@ -43,13 +44,19 @@ export async function loadAllowance(userId: string): Promise<Allowance> {
   };
 }
 
-async function incrementUsage(allowance: Allowance, amount: number): Promise<void> {
-  const { userId, date, expiredDates } = allowance;
+async function countCall({ userId, date, expiredDates }: Allowance): Promise<void> {
   const deletions = expiredDates.map((expiredDate) => [expiredDate, FieldValue.delete()]);
   await getUsageRef(userId).set(
-    { ...Object.fromEntries(deletions), [date]: FieldValue.increment(amount) },
+    { ...Object.fromEntries(deletions), [date]: FieldValue.increment(1) },
     { merge: true },
   );
+}
+
+/** An update, so that it cannot recreate the document of an account deleted during the call. */
+async function refundCall({ userId, date }: Allowance): Promise<void> {
+  await getUsageRef(userId)
+    .update(date, FieldValue.increment(-1))
+    .catch((error: unknown) => logError("Allowance refund failed", error));
 }
 
 /**
@@ -64,13 +71,14 @@ export async function spendAllowance<T>(
   const { usedCount, limit } = allowance;
   if (usedCount >= limit) throw new AppError("allowance_exceeded", { limit });
 
-  const usageWrite = incrementUsage(allowance, 1);
+  const modelCall = callModel();
+  const usageWrite = countCall(allowance);
   try {
-    const [result] = await Promise.all([callModel(), usageWrite]);
+    const [result] = await Promise.all([modelCall, usageWrite]);
     return result;
   } catch (error) {
     await usageWrite;
-    if (REFUNDED_ERROR_CODES.includes(getErrorCode(error))) await incrementUsage(allowance, -1);
+    if (REFUNDED_ERROR_CODES.includes(getErrorCode(error))) await refundCall(allowance);
     throw error;
   }
 }
@@ -78,12 +86,4 @@ export async function spendAllowance<T>(
 /** `spendAllowance` for callers that have nothing to load side by side with the allowance. */
 export async function runWithAllowance<T>(userId: string, callModel: () => Promise<T>): Promise<T> {
   return spendAllowance(await loadAllowance(userId), callModel);
-}
-
-export function consumeAllowance(userId: string): Promise<void> {
-  return runWithAllowance(userId, async () => undefined);
-}
-
-export async function loadUsageCount(userId: string): Promise<number> {
-  return (await loadAllowance(userId)).usedCount;
 }

@@ -22,7 +22,7 @@ export type Prompt = {
   turns: ModelTurn[];
 };
 
-export type JsonCompletionRequest<T> = Prompt & {
+type JsonCompletionRequest<T> = Prompt & {
   /** Names the JSON schema in the request, such as `word_lookup`. */
   schemaName: string;
   /** Plain objects, arrays, strings, enums and booleans only, with every key required. */

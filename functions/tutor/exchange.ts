@@ -8,7 +8,7 @@ import { getDatabase } from "@/functions/platform/firebase";
 import { getCollectionRef } from "@/functions/sync/recordQueries";
 
 /** What is stored so far of one learner's turn and the reply to it. */
-export type Exchange = {
+type Exchange = {
   conversation: Conversation;
   turn: Message | undefined;
   reply: Message | undefined;

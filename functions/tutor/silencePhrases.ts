@@ -1,5 +1,3 @@
-import { hasLetter } from "@/core/text/tokens";
-
 /** Sound annotations such as [BLANK_AUDIO], (music) and *coughs*. */
 const ANNOTATIONS = /\[[^\]]*\]|\([^)]*\)|（[^）]*）|\*[^*]*\*/g;
 const SUBTITLE_CREDIT = /amara\.org|dimatorzok|^untertitel\w* (im auftrag )?des zdf|^altyazı m\.k/i;
@@ -38,6 +36,6 @@ const SIGN_OFF_KEYS = new Set(SIGN_OFFS.map(toPhraseKey));
 /** Tests whether the whole of `transcript` is what a speech model returns for silence. */
 export function isSilenceTranscript(transcript: string): boolean {
   const speech = transcript.replace(ANNOTATIONS, "").trim();
-  const hasContent = hasLetter(speech) || /\d/.test(speech);
+  const hasContent = /[\p{L}\p{N}]/u.test(speech);
   return !hasContent || SUBTITLE_CREDIT.test(speech) || SIGN_OFF_KEYS.has(toPhraseKey(speech));
 }

@@ -57,6 +57,20 @@ describe("runWithAllowance", () => {
     await expect(runWithAllowance(userId, callModel)).rejects.toMatchObject({ code });
     expect((await loadAllowance(userId)).usedCount).toBe(expectedCount);
   });
+
+  it("does not recreate the usage of an account deleted during a refunded call", async () => {
+    const hasUsage = async () => (await getUsageRef(userId).get()).exists;
+    callModel.mockImplementation(async () => {
+      await vi.waitUntil(hasUsage, { timeout: 30_000 });
+      await getUsageRef(userId).delete();
+      throw new AppError("ai_unavailable");
+    });
+
+    await expect(runWithAllowance(userId, callModel)).rejects.toMatchObject({
+      code: "ai_unavailable",
+    });
+    expect(await hasUsage()).toBe(false);
+  });
 });
 
 describe("an exhausted allowance", () => {

@@ -22,7 +22,7 @@ const registerCaseSchema = z.object({
 });
 
 export type CorrectionCase = z.infer<typeof correctionCaseSchema>;
-export type RegisterCase = z.infer<typeof registerCaseSchema>;
+type RegisterCase = z.infer<typeof registerCaseSchema>;
 export type Dataset = { correctionCases: CorrectionCase[]; registerCases: RegisterCase[] };
 
 function readJsonLines<T>(filePath: string, schema: z.ZodType<T>): T[] {
