@@ -1,11 +1,13 @@
-import { groupConsecutive } from "../arrays";
+import { getAdjacentPairs, getMatchRatio, groupConsecutive } from "../arrays";
 import { RIGHT_TO_LEFT_LETTER } from "../scripts";
 import { getBoundingBox } from "./boxes";
 import { isSpace } from "./fragments";
 import type { Glyph } from "./types";
 
-/** An alef never joins the next letter, so this can only be the lam-alef ligature reversed. */
-const REVERSED_LAM_ALEF = /^[اأإآ]ل$/;
+const LAM_ALEF = /^ل[اأإآ]$/;
+
+/** No ligature starts with a vowel mark, or with an alef that joins a lam. */
+const IMPOSSIBLE_LIGATURE = /^\p{M}|^[اأإآ]ل$/u;
 
 /** PDFium inserts spaces and line breaks of its own, which have no extent. */
 function isInferredSpace(character: Glyph): boolean {
@@ -18,18 +20,25 @@ function sharesOrigin(first: Glyph, second: Glyph): boolean {
   return first.originX === second.originX && first.baseline === second.baseline;
 }
 
-function getClusterText(cluster: Glyph[]): string {
+function isReversedByPdfium(characters: Glyph[]): boolean {
+  const letters = characters.filter(({ text }) => RIGHT_TO_LEFT_LETTER.test(text));
+  return getMatchRatio(getAdjacentPairs(letters), ([a, b]) => b.originX <= a.originX) > 0.5;
+}
+
+/** PDFium expands a presentation form into letters after reversing, and gives each its width. */
+function isExpandedPresentationForm([first, second]: Glyph[]): boolean {
+  return first.left === second.left && first.right !== second.right;
+}
+
+/** Where PDFium reverses right-to-left text, it also reverses the letters inside each ligature. */
+function getClusterText(cluster: Glyph[], isPageReversed: boolean): string {
   const texts = cluster.map((character) => character.text);
   const text = texts.join("");
-  // PDFium reverses right-to-left text by character, and with it the letters of each ligature.
-  // Those share one box, unlike the letters of an ActualText span, which it leaves in order.
-  const isLigature = cluster.every(
-    ({ left, right }) => left === cluster[0].left && right === cluster[0].right,
-  );
   const isReversed =
-    REVERSED_LAM_ALEF.test(text) ||
-    (isLigature && RIGHT_TO_LEFT_LETTER.test(text) && !/^ل[اأإآ]$/.test(text));
-  return (isReversed ? texts.reverse().join("") : text).trim() || " ";
+    RIGHT_TO_LEFT_LETTER.test(text) &&
+    !LAM_ALEF.test(text) &&
+    (IMPOSSIBLE_LIGATURE.test(text) || (isPageReversed && !isExpandedPresentationForm(cluster)));
+  return (isReversed ? texts.toReversed().join("") : text).replace(/ +/g, " ");
 }
 
 /** Merges PDFium's characters into glyphs: those of a ligature or a syllable share one origin. */
@@ -41,10 +50,11 @@ export function mergeClusters(characters: Glyph[]): Glyph[] {
         : character,
     )
     .filter((character) => character.fontSize > 0 && !isInferredSpace(character));
+  const isPageReversed = isReversedByPdfium(drawnCharacters);
 
   return groupConsecutive(drawnCharacters, sharesOrigin).map((cluster) =>
     cluster.length === 1
       ? cluster[0]
-      : { ...cluster[0], ...getBoundingBox(cluster), text: getClusterText(cluster) },
+      : { ...cluster[0], ...getBoundingBox(cluster), text: getClusterText(cluster, isPageReversed) },
   );
 }

@@ -1,5 +1,5 @@
 import { getMedian, groupConsecutive } from "../arrays";
-import { getBoundingBox, getHorizontalGap } from "./boxes";
+import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
 import type { Fragment, Glyph } from "./types";
 
 // In ems.
@@ -53,10 +53,14 @@ export function mergeFragments(fragments: Fragment[]): Fragment[] {
   );
 }
 
-/** Restores the order of vertical text, whose lines PDFium reorders as if they were horizontal. */
-export function sortFragments(fragments: Fragment[]): Fragment[] {
-  const fragmentsByBaseline = [...fragments].sort((a, b) => a.baseline - b.baseline);
-  return groupConsecutive(fragmentsByBaseline, (_, fragment, row) =>
-    sharesBaseline(row[0], fragment),
-  ).flatMap((row) => row.sort((a, b) => a.left - b.left));
+/**
+ * Sorts vertical text by position alone, tier by tier, because PDFium reorders its lines as if
+ * they were horizontal.
+ */
+export function sortVerticalFragments(fragments: Fragment[]): Fragment[] {
+  const minTierGap = MAX_WORD_GAP * getMedian(fragments.map((fragment) => fragment.fontSize));
+  return splitAtGaps(fragments, ({ left, right }) => [left, right], minTierGap)
+    .map((tier) => tier.sort((a, b) => a.baseline - b.baseline))
+    .flatMap((tier) => groupConsecutive(tier, sharesBaseline))
+    .flatMap((row) => row.sort((a, b) => a.left - b.left));
 }

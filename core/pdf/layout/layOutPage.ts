@@ -5,10 +5,10 @@ import {
   groupFragments,
   mergeFragments,
   sharesBaseline,
-  sortFragments,
+  sortVerticalFragments,
 } from "./fragments";
 import { createLineText, detectPageStyle, type PageStyle } from "./lineText";
-import { attachMarks } from "./marks";
+import { alignMarkedLetters, attachMarks, convertSuperscriptDigits } from "./marks";
 import { normalizeLineText } from "./normalizeText";
 import {
   findHorizontalGlyphs,
@@ -23,34 +23,38 @@ import type { Box, Fragment, Glyph, GlyphPage, Line, PageLayout } from "./types"
 
 type GetPagePosition = (box: Box) => Pick<Line, "pageTop" | "pageBottom">;
 
+function createLine(row: Fragment[], style: PageStyle, getPagePosition: GetPagePosition): Line {
+  const box = getBoundingBox(row);
+  const [longestFragment] = [...row].sort((a, b) => b.glyphs.length - a.glyphs.length);
+  const glyphs = getGlyphs([...row].sort((a, b) => a.left - b.left));
+  const text = createLineText(convertSuperscriptDigits(glyphs, longestFragment), style);
+  return {
+    text: normalizeLineText(text),
+    hasTrailingSpace: text.endsWith(" "),
+    left: box.left,
+    right: box.right,
+    baseline: longestFragment.baseline,
+    fontSize: longestFragment.fontSize,
+    ...getPagePosition(box),
+  };
+}
+
 function createLines(
   fragments: Fragment[],
   style: PageStyle,
   getPagePosition: GetPagePosition,
 ): Line[] {
-  const rows = groupConsecutive(sortInReadingOrder(fragments), sharesBaseline);
-  const lines = rows.map((row) => {
-    const box = getBoundingBox(row);
-    const [longestFragment] = [...row].sort((a, b) => b.glyphs.length - a.glyphs.length);
-    const text = createLineText(getGlyphs(row), style);
-    return {
-      text: normalizeLineText(text),
-      hasTrailingSpace: text.endsWith(" "),
-      left: box.left,
-      right: box.right,
-      baseline: longestFragment.baseline,
-      fontSize: longestFragment.fontSize,
-      ...getPagePosition(box),
-    };
-  });
-  return lines.filter((line) => line.text !== "");
+  return groupConsecutive(sortInReadingOrder(fragments), sharesBaseline)
+    .map((row) => createLine(row, style, getPagePosition))
+    .filter((line) => line.text !== "");
 }
 
 function layOutHorizontalText(glyphs: Glyph[], bounds: Box): Line[] {
   // Text at another angle is a watermark, a stamp in the margin or a label in a chart.
-  const uprightGlyphs = attachMarks(glyphs.filter((glyph) => hasAngle(glyph, 0)));
-  const style = detectPageStyle(uprightGlyphs);
-  const fragments = mergeFragments(removeRuby(groupFragments(uprightGlyphs)));
+  const uprightGlyphs = glyphs.filter((glyph) => hasAngle(glyph, 0));
+  const textGlyphs = attachMarks(alignMarkedLetters(uprightGlyphs));
+  const style = detectPageStyle(textGlyphs);
+  const fragments = mergeFragments(removeRuby(groupFragments(textGlyphs)));
   return createLines(style.isRightToLeft ? fragments.map(mirrorBox) : fragments, style, (box) => ({
     pageTop: box.top - bounds.top,
     pageBottom: box.bottom - bounds.top,
@@ -61,7 +65,7 @@ function layOutVerticalText(glyphs: Glyph[], bounds: Box): Line[] {
   // Latin words lie on their side in a vertical line.
   const textGlyphs = glyphs.filter((glyph) => hasAngle(glyph, 0) || hasAngle(glyph, 90));
   const fragments = removeRuby(groupFragments(textGlyphs.map(transposeVerticalGlyph)));
-  return createLines(mergeFragments(sortFragments(fragments)), detectPageStyle(glyphs), (box) => ({
+  return createLines(mergeFragments(sortVerticalFragments(fragments)), detectPageStyle(glyphs), (box) => ({
     pageTop: box.left - bounds.top,
     pageBottom: box.right - bounds.top,
   }));

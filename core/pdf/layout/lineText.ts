@@ -1,4 +1,4 @@
-import { getAdjacentPairs, getMatchRatio, getMedian } from "../arrays";
+import { getAdjacentPairs, getMatchRatio, getQuantile } from "../arrays";
 import { RIGHT_TO_LEFT_LETTER, UNSPACED_CHARACTER } from "../scripts";
 import { joinInLogicalOrder } from "./bidi";
 import { isSpace } from "./fragments";
@@ -52,11 +52,17 @@ function isWordGap(
   return !UNSPACED_CHARACTER.test(pair) && !(style.hasSpaceGlyphs && SHAPED_CHARACTER.test(pair));
 }
 
+function getLetterSpacing(glyphs: Glyph[]): number {
+  const gaps = getAdjacentPairs(glyphs)
+    .filter(([, glyph]) => glyph.text !== ".")
+    .map(([previous, glyph]) => getGap(previous, glyph));
+  if (gaps.length < 3) return 0;
+  return Math.min(Math.max(getQuantile(gaps, 0.3), 0), MAX_LETTER_SPACING);
+}
+
 /** Returns the glyphs' texts, with a space for each gap between words. */
 function insertSpaces(glyphs: Glyph[], style: PageStyle): string[] {
-  const gaps = getAdjacentPairs(glyphs).map((pair) => getGap(...pair));
-  const letterSpacing = gaps.length > 2 ? Math.min(getMedian(gaps), MAX_LETTER_SPACING) : 0;
-
+  const letterSpacing = getLetterSpacing(glyphs);
   const texts: string[] = [];
   glyphs.forEach((glyph, index) => {
     if (index > 0 && isWordGap(glyphs[index - 1], glyph, letterSpacing, style)) texts.push(" ");
@@ -66,14 +72,11 @@ function insertSpaces(glyphs: Glyph[], style: PageStyle): string[] {
 }
 
 export function createLineText(glyphs: Glyph[], style: PageStyle): string {
-  if (!style.isRightToLeft && !glyphs.some(isRightToLeftLetter)) {
-    return insertSpaces(glyphs, style).join("");
-  }
+  const hasRightToLeftLetters = glyphs.some(isRightToLeftLetter);
+  if (!style.isRightToLeft && !hasRightToLeftLetters) return insertSpaces(glyphs, style).join("");
+
   // The drawing order of right-to-left text differs between producers; its positions do not.
   const visualGlyphs = [...glyphs].sort((a, b) => a.left + a.right - b.left - b.right);
-  const isRightToLeftLine = style.isRightToLeft || isMostlyRightToLeft(glyphs);
-  return joinInLogicalOrder(
-    insertSpaces(visualGlyphs, style),
-    isRightToLeftLine && glyphs.some(isRightToLeftLetter),
-  );
+  const isRightToLeftLine = style.isRightToLeft ? hasRightToLeftLetters : isMostlyRightToLeft(glyphs);
+  return joinInLogicalOrder(insertSpaces(visualGlyphs, style), isRightToLeftLine);
 }

@@ -10,6 +10,10 @@ const UNREADABLE_CHARACTERS =
 /** Symbol fonts map their bullets to private-use code points. */
 const SYMBOL_BULLET = /^\s*[\uF000-\uF0FF](?=\s)/;
 
+/** A soft hyphen matters only at the end of a line, where a drawn hyphen may follow it. */
+const DRAWN_SOFT_HYPHEN = /\u00AD[-\u2010]?\s*$/;
+const INNER_SOFT_HYPHEN = /\u00AD(?!$)/g;
+
 const DOT_LEADER = /(?: ?[.·]){5,}/g;
 
 const SPACE_IN_UNSPACED_TEXT = new RegExp(
@@ -23,6 +27,8 @@ export function normalizeLineText(text: string): string {
     .replace(SYMBOL_BULLET, "•")
     .replace(UNREADABLE_CHARACTERS, "")
     .replace(PRESENTATION_FORMS, (character) => character.normalize("NFKC"))
+    .replace(DRAWN_SOFT_HYPHEN, "\u00AD")
+    .replace(INNER_SOFT_HYPHEN, "")
     .replace(DOT_LEADER, " … ")
     .replace(/ {2,}/g, " ")
     .replace(SPACE_IN_UNSPACED_TEXT, "")

@@ -3,6 +3,7 @@ import type { LanguageCode } from "@/core/languages";
 import type { Line, PageLayout } from "../layout/types";
 import { UNSPACED_CHARACTER } from "../scripts";
 import { restoreDevanagariOrder } from "./devanagari";
+import { moveFootnotesLast } from "./footnotes";
 import { createHyphenResolver, LINE_END_HYPHEN } from "./hyphens";
 import { createKoreanSplitDetector } from "./koreanWraps";
 import { classifyLineBreaks } from "./paragraphs";
@@ -12,6 +13,15 @@ const SEPARATORS = { line: "\n", paragraph: "\n\n" };
 
 /** Returns the text of `line`, ending so that the text of `nextLine` can be appended. */
 type UnwrapLine = (line: Line, nextLine: Line) => string;
+
+function isUnspacedWrap(text: string, nextText: string, lang: LanguageCode): boolean {
+  return (
+    /\S\/$/.test(text) ||
+    /^[”),]/.test(nextText) ||
+    (lang === "en" && /\S—$/.test(text)) ||
+    (lang !== "ko" && UNSPACED_CHARACTER.test(text.slice(-1) + nextText[0]))
+  );
+}
 
 function createLineUnwrapper(lines: Line[], lang: LanguageCode): UnwrapLine {
   const resolveHyphen = createHyphenResolver(
@@ -24,9 +34,8 @@ function createLineUnwrapper(lines: Line[], lang: LanguageCode): UnwrapLine {
     const { text } = line;
     if (LINE_END_HYPHEN.test(text)) return text.slice(0, -1) + resolveHyphen(text, nextLine.text);
 
-    const isUnspaced = lang !== "ko" && UNSPACED_CHARACTER.test(text.slice(-1) + nextLine.text[0]);
-    const endsWithJoiner = /\S\/$/.test(text) || (lang === "en" && /\S—$/.test(text));
-    return isUnspaced || endsWithJoiner || splitsKoreanWord(line, nextLine) ? text : `${text} `;
+    const isJoined = isUnspacedWrap(text, nextLine.text, lang) || splitsKoreanWord(line, nextLine);
+    return isJoined ? text : `${text} `;
   };
 }
 
@@ -46,7 +55,7 @@ function findWordTail(lastLine: Line, nextLine: Line): string | undefined {
 
 /** Returns the prose of each page, with a blank line between paragraphs. */
 export function composePages(layouts: PageLayout[], lang: LanguageCode): string[] {
-  const pages = removeRunningHeaders(layouts);
+  const pages = removeRunningHeaders(layouts).map(moveFootnotesLast);
   const unwrapLine = createLineUnwrapper(pages.flat(), lang);
   const texts = pages.map((lines) => composePage(lines, unwrapLine));
 

@@ -16,7 +16,7 @@ const CONJUNCTIONS: Partial<Record<LanguageCode, RegExp>> = {
 /** Productive compounds, which a document may contain only once. */
 const COMPOUND_PATTERNS: Partial<Record<LanguageCode, RegExp>> = {
   en: /^(well|self|half|(twen|thir|for|fif|six|seven|eigh|nine)ty)-(?!ish|less|ness)/,
-  fr: /-(t|je|ils?|elles?|nous|vous|moi|toi|lui|mêmes?|là|être)$|^(est-ce|(celui|celle|ceux|demi)-)/,
+  fr: /-(t|je|ils?|elles?|nous|vous|moi|toi|lui|mêmes?|là|être)$|^(est-ce|au-de|(après|celui|celle|ceux|demi)-)/,
   pt: /-lhes?$|(ou|am|em|[aei]r)-(me|se)$|[áêô]-l[oa]s?$|-feira$/,
   ru: /^(кое-|из-(за|под)$|по-.+(ому|ему|ски)$)|-(либо|нибудь)$|^(кто|что|где|как.*|когда|куда|почему)-то$/,
 };

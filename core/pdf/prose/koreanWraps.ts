@@ -8,8 +8,14 @@ const SYLLABLE_PAIR = /([가-힣])(?=( ?)([가-힣]))/g;
 const SUFFIX =
   /^(은|는|을|를|가|의|에|에서|에게|으로|로|와|과|도|고|며|면|다|요|서|게|지|니다|습니다|니까|었다|였다|았다)(?![가-힣])/;
 
+/** Syllables that mostly end a word. */
+const WORD_END = /[은는을를이가의에로와과도고며면다요서게한된할던]$/;
+
+/** The odds that a wrap splits a word, before the document's own spacing is considered. */
+const PRIOR_SPLIT_ODDS = { afterWordEnd: 0.3, otherwise: 3 };
+
 /** Below this ratio of wraps inside a word, a document is taken to wrap only between words. */
-const MIN_WORD_SPLIT_RATIO = 0.2;
+const MIN_WORD_SPLIT_RATIO = 0.35;
 
 type SpacingCounts = { spaced: number; joined: number };
 
@@ -32,6 +38,11 @@ function getContexts(first: string, second: string): string[] {
   return [`${first}_`, `_${second}`, first + second];
 }
 
+/** Joined syllables are about twice as frequent as spaced ones. The constant smooths small counts. */
+function getLikelihoodRatio({ joined, spaced }: SpacingCounts): number {
+  return (joined / 2 + 0.25) / (spaced + 0.25);
+}
+
 function isBetweenSyllables(line: Line, nextLine: Line): boolean {
   return HANGUL_SYLLABLE.test(line.text.slice(-1)) && HANGUL_SYLLABLE.test(nextLine.text[0]);
 }
@@ -48,9 +59,10 @@ export function createKoreanSplitDetector(lines: Line[]): (line: Line, nextLine:
 
   const countsByContext = countSpacings(lines);
   const isLikelySplit = (line: Line, nextLine: Line): boolean => {
+    const priorOdds = PRIOR_SPLIT_ODDS[WORD_END.test(line.text) ? "afterWordEnd" : "otherwise"];
     const splitOdds = getContexts(line.text.slice(-1), nextLine.text[0])
       .flatMap((context) => countsByContext.get(context) ?? [])
-      .reduce((odds, { joined, spaced }) => (odds * (joined / 2 + 0.25)) / (spaced + 0.25), 1);
+      .reduce((odds, counts) => odds * getLikelihoodRatio(counts), priorOdds);
     return SUFFIX.test(nextLine.text) || splitOdds > 1;
   };
   const splitsWords = getMatchRatio(wraps, (pair) => isLikelySplit(...pair)) > MIN_WORD_SPLIT_RATIO;

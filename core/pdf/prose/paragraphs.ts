@@ -1,5 +1,6 @@
 import { getAdjacentPairs, getQuantile, groupConsecutive } from "../arrays";
 import { getHorizontalGap } from "../layout/boxes";
+import { MIN_COLUMN_WIDTH } from "../layout/readingOrder";
 import type { Line } from "../layout/types";
 import { SENTENCE_END, UNSPACED_CHARACTER } from "../scripts";
 import { LINE_END_HYPHEN } from "./hyphens";
@@ -8,15 +9,16 @@ import { LINE_END_HYPHEN } from "./hyphens";
 const MAX_LINE_SPACING = 2.6;
 const MIN_PARAGRAPH_SPACING = 0.25;
 const MIN_INDENT = 0.8;
-const MIN_COLUMN_WIDTH = 8;
+const MIN_CENTERED_INSET = 3.5;
 
 const MAX_FONT_SIZE_RATIO = 1.12;
 
 /** The right margin at a line is the furthest end among this many lines on each side. */
 const MARGIN_LINE_COUNT = 6;
 
-const BULLET = /^([•◦▪■□●○◆◇▶►‣※①-⑳]|\p{Ll}\) )/u;
-const NUMBER_OR_DASH = /^(\(?\p{Nd}{1,2}[.)] |[-–—*])/u;
+const BULLET = /^([•◦▪■□●○◆◇❒▶►‣※①-⑳]|\p{Ll}\) )/u;
+const NUMBER_OR_DASH = /^(\(?\p{Nd}{1,2}[.)] |[-–—*](?!\p{Ll}))/u;
+const CONTENTS_ENTRY_END = / … \p{Nd}+$/u;
 const LOWERCASE_START = /^[("“«¿¡]?\p{Ll}/u;
 
 /** Chinese and Japanese have no letter case, but a comma or a particle shows an open clause. */
@@ -62,23 +64,29 @@ function endsEarly(previous: ColumnLine, line: Line): boolean {
   return previous.rightMargin - previous.right > 1.2 * wordWidth + 1.2 * line.fontSize;
 }
 
+function areCentered(previous: Line, line: Line): boolean {
+  const leftInset = (line.left - previous.left) / line.fontSize;
+  const rightInset = (previous.right - line.right) / line.fontSize;
+  return leftInset > MIN_CENTERED_INSET && Math.abs(leftInset - rightInset) < 0.2;
+}
+
 function continuesSentence(previous: Line, line: Line): boolean {
-  return (
-    LOWERCASE_START.test(line.text) ||
-    LINE_END_HYPHEN.test(previous.text) ||
-    OPEN_CLAUSE_END.test(previous.text)
-  );
+  return LOWERCASE_START.test(line.text) || OPEN_CLAUSE_END.test(previous.text);
 }
 
 function classifyBreak(previous: ColumnLine, line: ColumnLine, maxSpacing: number): LineBreak {
   if (!hasSameFontSize(previous, line) || BULLET.test(line.text)) return "paragraph";
   if (getLineSpacing(previous, line) > maxSpacing) return "paragraph";
+  if (CONTENTS_ENTRY_END.test(previous.text)) return "line";
+  if (LINE_END_HYPHEN.test(previous.text)) return "wrap";
 
-  const isNarrow = previous.right - previous.left < MIN_COLUMN_WIDTH * previous.fontSize;
-  const isDeliberate = endsEarly(previous, line) || (line.isColumnStart && isNarrow);
+  const endsTableCell =
+    line.isColumnStart && previous.right - previous.left < MIN_COLUMN_WIDTH * previous.fontSize;
+  const isDeliberate = endsEarly(previous, line) || endsTableCell || areCentered(previous, line);
   if (SENTENCE_END.test(previous.text)) {
     return isDeliberate || line.isIndented || NUMBER_OR_DASH.test(line.text) ? "paragraph" : "wrap";
   }
+  if (NUMBER_OR_DASH.test(previous.text) && NUMBER_OR_DASH.test(line.text)) return "line";
   return isDeliberate && !continuesSentence(previous, line) ? "line" : "wrap";
 }
 

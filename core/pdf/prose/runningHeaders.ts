@@ -1,6 +1,7 @@
 import { splitAtGaps } from "../layout/boxes";
 import type { Line, PageLayout } from "../layout/types";
 import { SENTENCE_END } from "../scripts";
+import { getBodyFontSize } from "./bodyFontSize";
 
 /** A running header is recognised by comparison with this many pages on each side. */
 export const NEIGHBOR_PAGE_COUNT = 4;
@@ -10,33 +11,45 @@ const MARGIN_HEIGHT = 0.2;
 const OUTER_TOP_MARGIN_HEIGHT = 0.1;
 const OUTER_BOTTOM_MARGIN_HEIGHT = 0.06;
 
+// Relative to the font size of the body text.
 const MAX_HEADER_SIZE_RATIO = 1.15;
+const MAX_SMALL_PRINT_SIZE_RATIO = 0.98;
 
 /** "7", "- 7 -", "7/12", "vii", "第7页" */
 const PAGE_NUMBER =
   /^[-–—([第\s]*(\p{Nd}{1,4}(\s?\/\s?\p{Nd}{1,4})?|(?=[ivx])x{0,3}(ix|iv|v?i{0,3}))[-–—)\]页頁\s]*$/u;
 
+function isSmallPrint(line: Line, bodySize: number): boolean {
+  return line.fontSize < MAX_SMALL_PRINT_SIZE_RATIO * bodySize;
+}
+
 /** Returns the lines in the top and bottom margin that white space separates from the body. */
 function findMarginLines({ lines, height }: PageLayout, bodySize: number): Line[] {
   const bands = splitAtGaps(lines, (line) => [line.pageTop, line.pageBottom], 0.9 * bodySize);
-  const isShallow = (band: Line[]): boolean =>
-    band.every((line) => line.pageBottom - band[0].pageTop < 4 * bodySize);
-  const isHeader = (line: Line): boolean =>
-    line.pageBottom < MARGIN_HEIGHT * height &&
-    (line.fontSize < bodySize || !SENTENCE_END.test(line.text));
-  const isFooter = (line: Line): boolean => line.pageTop > (1 - MARGIN_HEIGHT) * height;
-
   // The last band is never a header: a page may have just one line, at its top.
   const headerBands = bands
-    .slice(0, -1)
-    .slice(0, 1)
-    .filter((band) => band.every(isHeader));
-  const footerBands = bands.slice(-2).filter((band) => band.every(isFooter));
-  return [...headerBands, ...footerBands].filter(isShallow).flat();
+    .slice(0, bands.length > 1 ? 1 : 0)
+    .filter(([line]) => line.pageBottom < MARGIN_HEIGHT * height);
+  const footerBands = bands
+    .slice(-2)
+    .filter(([line]) => line.pageTop > (1 - MARGIN_HEIGHT) * height);
+
+  const isBodyText = (line: Line): boolean =>
+    !isSmallPrint(line, bodySize) &&
+    (SENTENCE_END.test(line.text) ||
+      lines.some((other) => other.text === line.text && other.pageTop !== line.pageTop && other.left === line.left));
+  return [...headerBands, ...footerBands]
+    .filter((band) => band.every((line) => line.pageBottom - band[0].pageTop < 4 * bodySize))
+    .filter((band) => !band.some(isBodyText))
+    .flat();
 }
 
-function removeNumbers(text: string): string {
-  return text.replace(/[\p{Nd}\s]+/gu, "");
+/** The parts of a header form one line on some pages and several lines on others. */
+function haveSameWords(first: Line, second: Line): boolean {
+  const [shorter, longer] = [first, second]
+    .map((line) => line.text.replace(/[\p{Nd}\s]+/gu, ""))
+    .sort((a, b) => a.length - b.length);
+  return longer.includes(shorter) && shorter.length >= longer.length / 4;
 }
 
 /** Returns the numbers at the start and at the end of `text`. */
@@ -48,7 +61,7 @@ function getOuterNumbers(text: string): number[] {
 function isRepeatedBy(line: Line, other: Line, pageOffset: number): boolean {
   if (Math.abs(line.pageTop - other.pageTop) > line.fontSize / 2) return false;
   return (
-    removeNumbers(line.text) === removeNumbers(other.text) ||
+    haveSameWords(line, other) ||
     getOuterNumbers(line.text).some((number) =>
       getOuterNumbers(other.text).includes(number + pageOffset),
     )
@@ -59,23 +72,12 @@ function isSmallPrintAtEdge(line: Line, pageHeight: number, bodySize: number): b
   const isAtEdge =
     line.pageBottom < OUTER_TOP_MARGIN_HEIGHT * pageHeight ||
     line.pageTop > (1 - OUTER_BOTTOM_MARGIN_HEIGHT) * pageHeight;
-  return isAtEdge && line.fontSize < 0.9 * bodySize;
-}
-
-/** Returns the font size of the median character. */
-function getBodyFontSize(pages: PageLayout[]): number {
-  const lines = pages.flatMap((page) => page.lines).sort((a, b) => a.fontSize - b.fontSize);
-  let remainingLength = lines.reduce((length, line) => length + line.text.length, 0) / 2;
-  for (const line of lines) {
-    remainingLength -= line.text.length;
-    if (remainingLength < 0) return line.fontSize;
-  }
-  return 0;
+  return isAtEdge && isSmallPrint(line, bodySize);
 }
 
 /** Returns the lines of each page without running headers, running footers and page numbers. */
 export function removeRunningHeaders(pages: PageLayout[]): Line[][] {
-  const bodySize = getBodyFontSize(pages);
+  const bodySize = getBodyFontSize(pages.flatMap((page) => page.lines));
   const marginLinesByPage = pages.map((page) => findMarginLines(page, bodySize));
 
   const isRepeatedNearby = (line: Line, pageIndex: number): boolean =>
