@@ -1,10 +1,12 @@
-import { getMedian, groupConsecutive } from "../arrays";
+import { getAdjacentPairs, getMedian, groupConsecutive } from "../arrays";
 import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
 import type { Fragment, Glyph } from "./types";
 
 // In ems.
 const MAX_BASELINE_SHIFT = 0.55;
 const MAX_WORD_GAP = 0.9;
+const MIN_CELL_GAP = 2.5;
+const MAX_LIST_MARKER_WIDTH = 2;
 const ASCENT = 0.7;
 const DESCENT = 0.15;
 
@@ -44,6 +46,16 @@ export function groupFragments(glyphs: Glyph[]): Fragment[] {
   return groupConsecutive(glyphs, isAdjacent)
     .filter((run) => !run.every(isSpace))
     .map(createFragment);
+}
+
+/** Distinguishes cells from a list marker before its item, and from loosely justified words. */
+export function isTableRow(row: Fragment[]): boolean {
+  return getAdjacentPairs(row).some(
+    ([cell, nextCell]) =>
+      cell.right - cell.left > MAX_LIST_MARKER_WIDTH * cell.fontSize &&
+      getHorizontalGap(cell, nextCell) > MIN_CELL_GAP * cell.fontSize &&
+      !isSpace(cell.glyphs[cell.glyphs.length - 1]),
+  );
 }
 
 /** Rejoins a line that was drawn in pieces, for example with furigana in between. */

@@ -2,7 +2,7 @@ import { groupConsecutive } from "../arrays";
 import { getBoundingBox, mirrorBox } from "./boxes";
 import {
   getGlyphs,
-  groupFragments,
+  groupFragments, isTableRow,
   mergeFragments,
   sharesBaseline,
   sortVerticalFragments,
@@ -26,11 +26,12 @@ type GetPagePosition = (box: Box) => Pick<Line, "pageTop" | "pageBottom">;
 function createLine(row: Fragment[], style: PageStyle, getPagePosition: GetPagePosition): Line {
   const box = getBoundingBox(row);
   const [longestFragment] = [...row].sort((a, b) => b.glyphs.length - a.glyphs.length);
-  const glyphs = getGlyphs([...row].sort((a, b) => a.left - b.left));
-  const text = createLineText(convertSuperscriptDigits(glyphs, longestFragment), style);
+  const cells = [...row].sort((a, b) => a.left - b.left);
+  const text = createLineText(convertSuperscriptDigits(getGlyphs(cells), longestFragment), style);
   return {
     text: normalizeLineText(text),
     hasTrailingSpace: text.endsWith(" "),
+    isTableRow: isTableRow(cells),
     left: box.left,
     right: box.right,
     baseline: longestFragment.baseline,

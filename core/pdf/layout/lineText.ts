@@ -10,6 +10,8 @@ const MIN_INFERRED_WORD_GAP = 0.04;
 const MAX_LETTER_SPACING = 0.3;
 const MIN_TAB_GAP = 1.5;
 
+const IDEOGRAPHIC_SPACE = "\u3000";
+
 /** A glyph's box in these scripts may cover only a part of its cluster, which leaves false gaps. */
 const SHAPED_CHARACTER = /[\p{Script=Arabic}\p{Script=Devanagari}]/u;
 
@@ -24,7 +26,8 @@ function isRightToLeftLetter(glyph: Glyph): boolean {
 }
 
 function isMostlyRightToLeft(glyphs: Glyph[]): boolean {
-  return getMatchRatio(glyphs, isRightToLeftLetter) > 0.4;
+  const letters = glyphs.filter((glyph) => /\p{L}/u.test(glyph.text));
+  return getMatchRatio(letters, isRightToLeftLetter) > 0.5;
 }
 
 export function detectPageStyle(glyphs: Glyph[]): PageStyle {
@@ -38,18 +41,15 @@ function getGap(previous: Glyph, glyph: Glyph): number {
   return (glyph.originX - previous.right) / Math.max(previous.fontSize, glyph.fontSize);
 }
 
-function isWordGap(
-  previous: Glyph,
-  glyph: Glyph,
-  letterSpacing: number,
-  style: PageStyle,
-): boolean {
+/** Returns the space that the gap between two glyphs stands for, or "" if they are in one word. */
+function getSeparator(previous: Glyph, glyph: Glyph, letterSpacing: number, style: PageStyle): string {
   const gap = getGap(previous, glyph) - letterSpacing;
-  if (gap < (glyph.followsInferredSpace ? MIN_INFERRED_WORD_GAP : MIN_WORD_GAP)) return false;
-  if (gap > MIN_TAB_GAP) return true;
+  if (gap < (glyph.followsInferredSpace ? MIN_INFERRED_WORD_GAP : MIN_WORD_GAP)) return "";
 
   const pair = previous.text + glyph.text;
-  return !UNSPACED_CHARACTER.test(pair) && !(style.hasSpaceGlyphs && SHAPED_CHARACTER.test(pair));
+  const isUnspaced = UNSPACED_CHARACTER.test(pair);
+  if (gap > MIN_TAB_GAP) return isUnspaced ? IDEOGRAPHIC_SPACE : " ";
+  return isUnspaced || (style.hasSpaceGlyphs && SHAPED_CHARACTER.test(pair)) ? "" : " ";
 }
 
 function getLetterSpacing(glyphs: Glyph[]): number {
@@ -65,7 +65,8 @@ function insertSpaces(glyphs: Glyph[], style: PageStyle): string[] {
   const letterSpacing = getLetterSpacing(glyphs);
   const texts: string[] = [];
   glyphs.forEach((glyph, index) => {
-    if (index > 0 && isWordGap(glyphs[index - 1], glyph, letterSpacing, style)) texts.push(" ");
+    const separator = index > 0 && getSeparator(glyphs[index - 1], glyph, letterSpacing, style);
+    if (separator) texts.push(separator);
     texts.push(glyph.text);
   });
   return texts;

@@ -14,6 +14,9 @@ const SYMBOL_BULLET = /^\s*[\uF000-\uF0FF](?=\s)/;
 const DRAWN_SOFT_HYPHEN = /\u00AD[-\u2010]?\s*$/;
 const INNER_SOFT_HYPHEN = /\u00AD(?!$)/g;
 
+/** Justified Arabic stretches its words with tatweels. */
+const INNER_TATWEEL = /\u0640+(?=\p{L})/gu;
+
 const DOT_LEADER = /(?: ?[.·]){5,}/g;
 
 const SPACE_IN_UNSPACED_TEXT = new RegExp(
@@ -29,6 +32,7 @@ export function normalizeLineText(text: string): string {
     .replace(PRESENTATION_FORMS, (character) => character.normalize("NFKC"))
     .replace(DRAWN_SOFT_HYPHEN, "\u00AD")
     .replace(INNER_SOFT_HYPHEN, "")
+    .replace(INNER_TATWEEL, "")
     .replace(DOT_LEADER, " … ")
     .replace(/ {2,}/g, " ")
     .replace(SPACE_IN_UNSPACED_TEXT, "")

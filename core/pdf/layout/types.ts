@@ -30,6 +30,7 @@ export type Line = {
   baseline: number;
   fontSize: number;
   hasTrailingSpace: boolean;
+  isTableRow: boolean;
   /** The distances of the line's upper and lower edge from the top of the printed page. */
   pageTop: number;
   pageBottom: number;

@@ -9,7 +9,7 @@ const SUFFIX =
   /^(은|는|을|를|가|의|에|에서|에게|으로|로|와|과|도|고|며|면|다|요|서|게|지|니다|습니다|니까|었다|였다|았다)(?![가-힣])/;
 
 /** Syllables that mostly end a word. */
-const WORD_END = /[은는을를이가의에로와과도고며면다요서게한된할던]$/;
+const WORD_END = /([은는을를이가의에로와과도고며면다요게한된할던]|[에해어아]서)$/;
 
 /** The odds that a wrap splits a word, before the document's own spacing is considered. */
 const PRIOR_SPLIT_ODDS = { afterWordEnd: 0.3, otherwise: 3 };

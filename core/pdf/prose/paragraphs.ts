@@ -8,6 +8,7 @@ import { LINE_END_HYPHEN } from "./hyphens";
 // In ems.
 const MAX_LINE_SPACING = 2.6;
 const MIN_PARAGRAPH_SPACING = 0.25;
+const ALIGNMENT_TOLERANCE = 0.15;
 const MIN_INDENT = 0.8;
 const MIN_CENTERED_INSET = 3.5;
 
@@ -64,10 +65,19 @@ function endsEarly(previous: ColumnLine, line: Line): boolean {
   return previous.rightMargin - previous.right > 1.2 * wordWidth + 1.2 * line.fontSize;
 }
 
+function isNarrow(line: Line): boolean {
+  return line.right - line.left < MIN_COLUMN_WIDTH * line.fontSize;
+}
+
 function areCentered(previous: Line, line: Line): boolean {
   const leftInset = (line.left - previous.left) / line.fontSize;
   const rightInset = (previous.right - line.right) / line.fontSize;
-  return leftInset > MIN_CENTERED_INSET && Math.abs(leftInset - rightInset) < 0.2;
+  return leftInset > MIN_CENTERED_INSET && Math.abs(leftInset - rightInset) < ALIGNMENT_TOLERANCE;
+}
+
+/** Justified lines share their right margin, even where a picture narrows the column. */
+function areJustified(previous: Line, line: Line): boolean {
+  return !isNarrow(previous) && Math.abs(previous.right - line.right) < ALIGNMENT_TOLERANCE * line.fontSize;
 }
 
 function continuesSentence(previous: Line, line: Line): boolean {
@@ -77,17 +87,18 @@ function continuesSentence(previous: Line, line: Line): boolean {
 function classifyBreak(previous: ColumnLine, line: ColumnLine, maxSpacing: number): LineBreak {
   if (!hasSameFontSize(previous, line) || BULLET.test(line.text)) return "paragraph";
   if (getLineSpacing(previous, line) > maxSpacing) return "paragraph";
-  if (CONTENTS_ENTRY_END.test(previous.text)) return "line";
   if (LINE_END_HYPHEN.test(previous.text)) return "wrap";
+  if (line.isTableRow || CONTENTS_ENTRY_END.test(previous.text)) return "line";
 
   const endsTableCell =
-    line.isColumnStart && previous.right - previous.left < MIN_COLUMN_WIDTH * previous.fontSize;
+    line.isColumnStart && isNarrow(previous);
   const isDeliberate = endsEarly(previous, line) || endsTableCell || areCentered(previous, line);
   if (SENTENCE_END.test(previous.text)) {
     return isDeliberate || line.isIndented || NUMBER_OR_DASH.test(line.text) ? "paragraph" : "wrap";
   }
   if (NUMBER_OR_DASH.test(previous.text) && NUMBER_OR_DASH.test(line.text)) return "line";
-  return isDeliberate && !continuesSentence(previous, line) ? "line" : "wrap";
+  if (continuesSentence(previous, line) || areJustified(previous, line)) return "wrap";
+  return isDeliberate ? "line" : "wrap";
 }
 
 /** Classifies the break between each line of a page and the next. */

@@ -12,8 +12,11 @@ const OUTER_TOP_MARGIN_HEIGHT = 0.1;
 const OUTER_BOTTOM_MARGIN_HEIGHT = 0.06;
 
 // Relative to the font size of the body text.
-const MAX_HEADER_SIZE_RATIO = 1.15;
+const MAX_HEADER_SIZE_RATIO = 1.3;
 const MAX_SMALL_PRINT_SIZE_RATIO = 0.98;
+
+const DIGITS = "0123456789٠١٢٣٤٥٦٧٨٩०१२३४५६७८९";
+const OUTER_NUMBER = new RegExp(`^[${DIGITS}]+(?=\\s|$)|(?<=\\s)[${DIGITS}]+$`, "g");
 
 /** "7", "- 7 -", "7/12", "vii", "第7页" */
 const PAGE_NUMBER =
@@ -52,9 +55,13 @@ function haveSameWords(first: Line, second: Line): boolean {
   return longer.includes(shorter) && shorter.length >= longer.length / 4;
 }
 
+function parseNumber(digits: string): number {
+  return Number([...digits].map((digit) => DIGITS.indexOf(digit) % 10).join(""));
+}
+
 /** Returns the numbers at the start and at the end of `text`. */
 function getOuterNumbers(text: string): number[] {
-  return (text.match(/^\d+(?=\s|$)|(?<=\s)\d+$/g) ?? []).map(Number);
+  return (text.match(OUTER_NUMBER) ?? []).map(parseNumber);
 }
 
 /** Whether `other`, which is `pageOffset` pages later, has the same text or the next page number. */
