@@ -15,8 +15,8 @@ import type { RecordStore } from "@/src/storage/RecordStore";
 
 import type { SyncEngine } from "./SyncEngine";
 
-const MAX_PART_ATTEMPT_COUNT = 3;
-const RETRY_DELAY_MS = 500;
+const UPLOAD_RETRY_DELAYS_MS = [300, 1500];
+const CLEANUP_RETRY_DELAYS_MS = [2000, 10_000, 60_000, 600_000];
 
 export type PdfFile = { name: string; bytes: Uint8Array };
 
@@ -31,6 +31,21 @@ type PdfImportRequest = {
   onProgress: (progress: number) => void;
 };
 
+function isConnectionFailure(error: unknown): boolean {
+  return ["network_unavailable", "timeout"].includes(getErrorCode(error));
+}
+
+/** Repeats `call` after a connection failure, once for each of `delaysMs`. */
+async function callWithRetries<T>(call: () => Promise<T>, delaysMs: number[]): Promise<T> {
+  try {
+    return await call();
+  } catch (error) {
+    if (delaysMs.length === 0 || !isConnectionFailure(error)) throw error;
+    await new Promise((resolve) => setTimeout(resolve, delaysMs[0]));
+    return callWithRetries(call, delaysMs.slice(1));
+  }
+}
+
 async function uploadPart(
   api: FunctionsClient,
   itemId: string,
@@ -38,15 +53,10 @@ async function uploadPart(
   bytes: Uint8Array,
 ): Promise<void> {
   const input = { item_id: itemId, offset, base64: fromByteArray(bytes) };
-  for (let attempt = 1; ; attempt++) {
-    try {
-      await api.call(uploadPdfPartContract, input);
-      return;
-    } catch (error) {
-      if (!["network_unavailable", "timeout"].includes(getErrorCode(error))) throw error;
-      if (attempt === MAX_PART_ATTEMPT_COUNT) throw new AppError("pdf_upload_incomplete");
-      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS * attempt));
-    }
+  try {
+    await callWithRetries(() => api.call(uploadPdfPartContract, input), UPLOAD_RETRY_DELAYS_MS);
+  } catch (error) {
+    throw isConnectionFailure(error) ? new AppError("pdf_upload_incomplete") : error;
   }
 }
 
@@ -74,6 +84,18 @@ function startProcessing(
   });
 }
 
+async function discardImport({ api, store }: Dependencies, itemId: string): Promise<void> {
+  try {
+    const { records } = await callWithRetries(
+      () => api.call(cancelPdfImportContract, { item_id: itemId }),
+      CLEANUP_RETRY_DELAYS_MS,
+    );
+    await store.applyServerRecords(records);
+  } catch {
+    // The staged parts expire on the server instead.
+  }
+}
+
 /**
  * Resolves once the item is in the store. After a failure or an abort there is no item, on the
  * device or on the server.
@@ -82,20 +104,17 @@ export async function importPdf(
   dependencies: Dependencies,
   request: PdfImportRequest,
 ): Promise<void> {
-  const { api, store } = dependencies;
-  // Without a connection this fails, and the staged parts expire instead.
-  const discardImport = (): Promise<void> =>
-    api
-      .call(cancelPdfImportContract, { item_id: request.itemId })
-      .then(({ records }) => store.applyServerRecords(records))
-      .catch(() => undefined);
-
+  const { itemId, signal } = request;
   try {
-    await uploadFile(api, request);
-    const records = request.signal.aborted ? [] : await startProcessing(dependencies, request);
-    await (request.signal.aborted ? discardImport() : store.applyServerRecords(records));
+    await uploadFile(dependencies.api, request);
+    if (signal.aborted) return discardImport(dependencies, itemId);
+
+    const records = await startProcessing(dependencies, request);
+    if (signal.aborted) return discardImport(dependencies, itemId);
+
+    await dependencies.store.applyServerRecords(records);
   } catch (error) {
-    void discardImport();
+    void discardImport(dependencies, itemId);
     throw error;
   }
 }

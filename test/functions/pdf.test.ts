@@ -12,10 +12,15 @@ import { AppError } from "@/core/errors";
 import { getDatabase } from "@/functions/platform/firebase";
 import { importPdf } from "@/src/services/pdfImport";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
-import { createLockedPdf, createPageTexts, createScannedPdf, createTextPdf } from "@/test/doubles/pdfFiles";
+import {
+  createLockedPdf,
+  createPageTexts,
+  createScannedPdf,
+  createTextPdf,
+} from "@/test/doubles/pdfFiles";
 import { createItem } from "@/test/fixtures/records";
+import { createTypesetPdf, typesetLines } from "@/test/fixtures/typesetPdf";
 import { createLearner } from "@/test/harness/learner";
-import { createTypesetPdf, typesetLines } from "@/test/unit/pdf/typesetPdf";
 
 async function createDevice() {
   const learner = await createLearner({ profile: null });
@@ -103,7 +108,10 @@ describe("importing a PDF", () => {
     const { learner, importFile } = await createDevice();
     const controller = new AbortController();
 
-    await importFile(await createThreePartPdf(), { signal: controller.signal, onProgress: () => controller.abort() });
+    await importFile(await createThreePartPdf(), {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
 
     expect(await countServerDocuments(learner)).toEqual(NO_DOCUMENTS);
   });
@@ -149,7 +157,9 @@ describe("processPdf", () => {
     const [owner, other] = [await createDevice(), await createDevice()];
     const input = await stageFile(owner.api, await createTextPdf(["Hola."]));
 
-    await expect(other.api.call(processPdfContract, input)).rejects.toMatchObject({ code: "pdf_upload_incomplete" });
+    await expect(other.api.call(processPdfContract, input)).rejects.toMatchObject({
+      code: "pdf_upload_incomplete",
+    });
   });
 });
 
@@ -161,7 +171,9 @@ describe("expirePdfImport", () => {
   ])("%s", async (_name, fields, expectedStatus) => {
     const { learner, api } = await createDevice();
     const item_id = randomUUID();
-    await learner.seed((transaction) => createItem(transaction, { kind: "pdf", ...fields }, item_id));
+    await learner.seed((transaction) =>
+      createItem(transaction, { kind: "pdf", ...fields }, item_id),
+    );
 
     await api.call(expirePdfImportContract, { item_id });
 

@@ -55,6 +55,10 @@ export function mergeClusters(characters: Glyph[]): Glyph[] {
   return groupConsecutive(drawnCharacters, sharesOrigin).map((cluster) =>
     cluster.length === 1
       ? cluster[0]
-      : { ...cluster[0], ...getBoundingBox(cluster), text: getClusterText(cluster, isPageReversed) },
+      : {
+          ...cluster[0],
+          ...getBoundingBox(cluster),
+          text: getClusterText(cluster, isPageReversed),
+        },
   );
 }

@@ -2,7 +2,8 @@ import { groupConsecutive } from "../arrays";
 import { getBoundingBox, mirrorBox } from "./boxes";
 import {
   getGlyphs,
-  groupFragments, isTableRow,
+  groupFragments,
+  isTableRow,
   mergeFragments,
   sharesBaseline,
   sortVerticalFragments,
@@ -66,10 +67,14 @@ function layOutVerticalText(glyphs: Glyph[], bounds: Box): Line[] {
   // Latin words lie on their side in a vertical line.
   const textGlyphs = glyphs.filter((glyph) => hasAngle(glyph, 0) || hasAngle(glyph, 90));
   const fragments = removeRuby(groupFragments(textGlyphs.map(transposeVerticalGlyph)));
-  return createLines(mergeFragments(sortVerticalFragments(fragments)), detectPageStyle(glyphs), (box) => ({
-    pageTop: box.left - bounds.top,
-    pageBottom: box.right - bounds.top,
-  }));
+  return createLines(
+    mergeFragments(sortVerticalFragments(fragments)),
+    detectPageStyle(glyphs),
+    (box) => ({
+      pageTop: box.left - bounds.top,
+      pageBottom: box.right - bounds.top,
+    }),
+  );
 }
 
 function layOutVerticalPage({ glyphs, bounds }: GlyphPage): Line[] {

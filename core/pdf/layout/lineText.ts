@@ -42,7 +42,12 @@ function getGap(previous: Glyph, glyph: Glyph): number {
 }
 
 /** Returns the space that the gap between two glyphs stands for, or "" if they are in one word. */
-function getSeparator(previous: Glyph, glyph: Glyph, letterSpacing: number, style: PageStyle): string {
+function getSeparator(
+  previous: Glyph,
+  glyph: Glyph,
+  letterSpacing: number,
+  style: PageStyle,
+): string {
   const gap = getGap(previous, glyph) - letterSpacing;
   if (gap < (glyph.followsInferredSpace ? MIN_INFERRED_WORD_GAP : MIN_WORD_GAP)) return "";
 
@@ -78,6 +83,8 @@ export function createLineText(glyphs: Glyph[], style: PageStyle): string {
 
   // The drawing order of right-to-left text differs between producers; its positions do not.
   const visualGlyphs = [...glyphs].sort((a, b) => a.left + a.right - b.left - b.right);
-  const isRightToLeftLine = style.isRightToLeft ? hasRightToLeftLetters : isMostlyRightToLeft(glyphs);
+  const isRightToLeftLine = style.isRightToLeft
+    ? hasRightToLeftLetters
+    : isMostlyRightToLeft(glyphs);
   return joinInLogicalOrder(insertSpaces(visualGlyphs, style), isRightToLeftLine);
 }

@@ -1,4 +1,10 @@
-import { getAdjacentPairs, getMatchRatio, getMedian, getQuantile, groupConsecutive } from "../arrays";
+import {
+  getAdjacentPairs,
+  getMatchRatio,
+  getMedian,
+  getQuantile,
+  groupConsecutive,
+} from "../arrays";
 import { SENTENCE_END } from "../scripts";
 import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
 import type { Box, Fragment } from "./types";

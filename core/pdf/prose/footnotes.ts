@@ -1,6 +1,6 @@
 import { groupConsecutive } from "../arrays";
-import type { Line } from "../layout/types";
 import { getBodyFontSize } from "./bodyFontSize";
+import type { Line } from "../layout/types";
 
 const MAX_FOOTNOTE_SIZE_RATIO = 0.9;
 

@@ -77,7 +77,10 @@ function areCentered(previous: Line, line: Line): boolean {
 
 /** Justified lines share their right margin, even where a picture narrows the column. */
 function areJustified(previous: Line, line: Line): boolean {
-  return !isNarrow(previous) && Math.abs(previous.right - line.right) < ALIGNMENT_TOLERANCE * line.fontSize;
+  return (
+    !isNarrow(previous) &&
+    Math.abs(previous.right - line.right) < ALIGNMENT_TOLERANCE * line.fontSize
+  );
 }
 
 function continuesSentence(previous: Line, line: Line): boolean {
@@ -90,8 +93,7 @@ function classifyBreak(previous: ColumnLine, line: ColumnLine, maxSpacing: numbe
   if (LINE_END_HYPHEN.test(previous.text)) return "wrap";
   if (line.isTableRow || CONTENTS_ENTRY_END.test(previous.text)) return "line";
 
-  const endsTableCell =
-    line.isColumnStart && isNarrow(previous);
+  const endsTableCell = line.isColumnStart && isNarrow(previous);
   const isDeliberate = endsEarly(previous, line) || endsTableCell || areCentered(previous, line);
   if (SENTENCE_END.test(previous.text)) {
     return isDeliberate || line.isIndented || NUMBER_OR_DASH.test(line.text) ? "paragraph" : "wrap";

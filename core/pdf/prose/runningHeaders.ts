@@ -40,7 +40,10 @@ function findMarginLines({ lines, height }: PageLayout, bodySize: number): Line[
   const isBodyText = (line: Line): boolean =>
     !isSmallPrint(line, bodySize) &&
     (SENTENCE_END.test(line.text) ||
-      lines.some((other) => other.text === line.text && other.pageTop !== line.pageTop && other.left === line.left));
+      lines.some(
+        (other) =>
+          other.text === line.text && other.pageTop !== line.pageTop && other.left === line.left,
+      ));
   return [...headerBands, ...footerBands]
     .filter((band) => band.every((line) => line.pageBottom - band[0].pageTop < 4 * bodySize))
     .filter((band) => !band.some(isBodyText))

@@ -1,15 +1,21 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
-import { isRightToLeft } from "@/core/languages";
+import {
+  clampPageNumber,
+  getAdjacentPageNumber,
+  getNextPageSide,
+  type Side,
+} from "@/core/reader/position";
 import type { LibraryItem } from "@/core/records/types";
+import { PageTurnRow } from "@/src/components/reader/bars/PageTurnRow";
 import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { LoadingState } from "@/src/components/ui/LoadingState";
+import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
 import { useServices } from "@/src/hooks/useServices";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 
-import { PageButtons } from "./PageButtons";
 import { PdfPageView } from "./PdfPageView";
 
 const MISSING_FILE_NOTICE = {
@@ -30,13 +36,18 @@ export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProp
   const navigation = useAppNavigation();
   const { mediaStore } = useServices();
   const pageCount = item.page_count ?? 1;
-  const [page, setPage] = useState(initialPage >= 1 ? Math.min(initialPage, pageCount) : 1);
+  const [page, setPage] = useState(clampPageNumber(initialPage, pageCount));
   const [hasRenderError, setHasRenderError] = useState(false);
   const { data: uri, isPending } = useQuery({
     queryKey: ["mediaUrl", item.file_key],
     queryFn: () => (mediaStore && item.file_key ? mediaStore.url(item.file_key) : null),
     gcTime: 0,
   });
+
+  const nextPageSide = getNextPageSide(item.lang, item.vertical);
+  const turnPage = (side: Side): void =>
+    setPage(clampPageNumber(getAdjacentPageNumber(page, side, nextPageSide), pageCount));
+  useKeyboardShortcuts({ ArrowLeft: () => turnPage("left"), ArrowRight: () => turnPage("right") });
 
   if (isPending) return <LoadingState />;
   if (!uri || hasRenderError) {
@@ -54,11 +65,11 @@ export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProp
         onPageChange={setPage}
         onError={() => setHasRenderError(true)}
       />
-      <PageButtons
-        page={page}
+      <PageTurnRow
+        pageNumber={page}
         pageCount={pageCount}
-        isLeftward={isRightToLeft(item.lang) || item.vertical}
-        onPageChange={setPage}
+        nextPageSide={nextPageSide}
+        onTurn={turnPage}
       />
     </>
   );

@@ -1,6 +1,10 @@
 import { expect, test } from "vitest";
 
-import { deleteAllMediaFiles, deleteOrphanedMediaFiles, saveMediaFile } from "@/src/services/mediaFiles";
+import {
+  deleteAllMediaFiles,
+  deleteOrphanedMediaFiles,
+  saveMediaFile,
+} from "@/src/services/mediaFiles";
 import { MemoryMediaStore } from "@/test/doubles/MemoryMediaStore";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
 import { createItem } from "@/test/fixtures/records";

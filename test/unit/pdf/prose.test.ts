@@ -1,12 +1,17 @@
 import { describe, expect, test } from "vitest";
 
-import { extractPage, extractPages, typesetLines } from "./typesetPdf";
+import { extractPage, extractPages, typesetLines } from "@/test/fixtures/typesetPdf";
 
 describe("line-end hyphens", () => {
   test.each([
     ["a split word", "es", ["Fui a la biblio-", "teca."], "Fui a la biblioteca."],
     ["a capitalised compound", "de", ["Die Achse Nord-", "Süd."], "Die Achse Nord-Süd."],
-    ["a suspended hyphen", "de", ["Hier ist der Ein-", "und Ausgang."], "Hier ist der Ein- und Ausgang."],
+    [
+      "a suspended hyphen",
+      "de",
+      ["Hier ist der Ein-", "und Ausgang."],
+      "Hier ist der Ein- und Ausgang.",
+    ],
     ["a longer compound", "fr", ["Un arc-en-", "ciel."], "Un arc-en-ciel."],
     ["a productive compound", "ru", ["Там был кто-", "нибудь?"], "Там был кто-нибудь?"],
     ["a compound used elsewhere", "en", ["Drug-made or drug-", "made?"], "Drug-made or drug-made?"],
@@ -25,14 +30,42 @@ describe("line-end hyphens", () => {
 describe("paragraphs", () => {
   test.each([
     ["a wrapped sentence flows", ["con un amigo", "de la escuela."], "con un amigo de la escuela."],
-    ["a full line that ends a sentence flows", ["Llovía mucho.", "Nadie salió."], "Llovía mucho. Nadie salió."],
-    ["a gap starts a paragraph", ["Llovía en toda", "la gran ciudad.", "", "Nadie salió."], "Llovía en toda la gran ciudad.\n\nNadie salió."],
-    ["an indent starts a paragraph", ["Llovía mucho.", "  Nadie salió", "de su casa."], "Llovía mucho.\n\nNadie salió de su casa."],
-    ["a short last line ends a paragraph", ["Fin.", "Nadie salió de su casa."], "Fin.\n\nNadie salió de su casa."],
-    ["a dialogue dash starts a paragraph", ["—¿Vienes hoy?", "—No, mañana."], "—¿Vienes hoy?\n\n—No, mañana."],
+    [
+      "a full line that ends a sentence flows",
+      ["Llovía mucho.", "Nadie salió."],
+      "Llovía mucho. Nadie salió.",
+    ],
+    [
+      "a gap starts a paragraph",
+      ["Llovía en toda", "la gran ciudad.", "", "Nadie salió."],
+      "Llovía en toda la gran ciudad.\n\nNadie salió.",
+    ],
+    [
+      "an indent starts a paragraph",
+      ["Llovía mucho.", "  Nadie salió", "de su casa."],
+      "Llovía mucho.\n\nNadie salió de su casa.",
+    ],
+    [
+      "a short last line ends a paragraph",
+      ["Fin.", "Nadie salió de su casa."],
+      "Fin.\n\nNadie salió de su casa.",
+    ],
+    [
+      "a dialogue dash starts a paragraph",
+      ["—¿Vienes hoy?", "—No, mañana."],
+      "—¿Vienes hoy?\n\n—No, mañana.",
+    ],
     ["a bullet starts a paragraph", ["• pan y sal", "• té y miel"], "• pan y sal\n\n• té y miel"],
-    ["verse keeps its lines", ["La luna", "Sobre el agua del puerto"], "La luna\nSobre el agua del puerto"],
-    ["a table of contents keeps its lines", ["El faro.......3", "La llave......9"], "El faro … 3\nLa llave … 9"],
+    [
+      "verse keeps its lines",
+      ["La luna", "Sobre el agua del puerto"],
+      "La luna\nSobre el agua del puerto",
+    ],
+    [
+      "a table of contents keeps its lines",
+      ["El faro.......3", "La llave......9"],
+      "El faro … 3\nLa llave … 9",
+    ],
   ])("%s", async (_name, lines, expected) => {
     expect(await extractPage("es", typesetLines(lines))).toBe(expected);
   });
@@ -42,7 +75,10 @@ describe("running headers", () => {
   const BODY_TEXTS = ["Inés bajaba cada mañana al muelle.", "El viejo del faro guardó silencio."];
 
   function extractWithMargins(getMarginRuns) {
-    const pages = BODY_TEXTS.map((text, index) => [...getMarginRuns(index), ...typesetLines([text])]);
+    const pages = BODY_TEXTS.map((text, index) => [
+      ...getMarginRuns(index),
+      ...typesetLines([text]),
+    ]);
     return extractPages("es", pages);
   }
 
@@ -50,7 +86,10 @@ describe("running headers", () => {
     ["a repeated header", () => ({ text: "La llave del faro", y: 100 })],
     ["a page number", (index) => ({ text: `- ${index + 7} -`, y: 720 })],
     ["a numbered footer", (index) => ({ text: `Página ${index + 1} de 2`, y: 720 })],
-    ["a changing header with a page number", (index) => ({ text: ["8 Muelle", "Faro 9"][index], y: 100 })],
+    [
+      "a changing header with a page number",
+      (index) => ({ text: ["8 Muelle", "Faro 9"][index], y: 100 }),
+    ],
   ])("removes %s", async (_name, getRun) => {
     expect(await extractWithMargins((index) => [{ x: 60, ...getRun(index) }])).toEqual(BODY_TEXTS);
   });

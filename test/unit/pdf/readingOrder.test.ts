@@ -1,10 +1,17 @@
 import { describe, expect, test } from "vitest";
 
-import { extractPage, typesetLines, typesetRightToLeft, typesetVertically } from "./typesetPdf";
+import {
+  extractPage,
+  typesetLines,
+  typesetRightToLeft,
+  typesetVertically,
+} from "@/test/fixtures/typesetPdf";
 
 describe("columns", () => {
   const left = typesetLines(["Cada mañana bajaba", "al muelle con un", "cuaderno bajo el"]);
-  const right = typesetLines(["brazo y miraba los", "barcos que volvían", "despacio del mar."], { x: 200 });
+  const right = typesetLines(["brazo y miraba los", "barcos que volvían", "despacio del mar."], {
+    x: 200,
+  });
   const expected =
     "Cada mañana bajaba al muelle con un cuaderno bajo el brazo y miraba los barcos que volvían despacio del mar.";
 
@@ -19,20 +26,34 @@ describe("columns", () => {
   test("puts a title that spans the columns first, although it is drawn last", async () => {
     const title = { text: "La llave del faro", x: 100, y: 170, size: 16 };
 
-    expect(await extractPage("es", [...left, ...right, title])).toBe(`${title.text}\n\n${expected}`);
+    expect(await extractPage("es", [...left, ...right, title])).toBe(
+      `${title.text}\n\n${expected}`,
+    );
   });
 
   test("moves the footnote of the first column after the second", async () => {
     const footnote = { text: "Un puerto.", x: 60, y: 400, size: 7 };
 
-    expect(await extractPage("es", [...left, footnote, ...right])).toBe(`${expected}\n\nUn puerto.`);
+    expect(await extractPage("es", [...left, footnote, ...right])).toBe(
+      `${expected}\n\nUn puerto.`,
+    );
   });
 
   test("reads a table by rows", async () => {
-    const phrases = typesetLines(["¿Dónde está el faro?", "Quiero ver el barco.", "Vamos a la escuela."]);
-    const meanings = typesetLines(["Where is the tower?", "I want to see it.", "We go to the school."], { x: 220 });
+    const phrases = typesetLines([
+      "¿Dónde está el faro?",
+      "Quiero ver el barco.",
+      "Vamos a la escuela.",
+    ]);
+    const meanings = typesetLines(
+      ["Where is the tower?", "I want to see it.", "We go to the school."],
+      { x: 220 },
+    );
 
-    const text = await extractPage("es", phrases.flatMap((run, index) => [run, meanings[index]]));
+    const text = await extractPage(
+      "es",
+      phrases.flatMap((run, index) => [run, meanings[index]]),
+    );
 
     expect(text).toContain("¿Dónde está el faro? Where is the tower?\nQuiero");
   });
@@ -71,7 +92,12 @@ describe("vertical text", () => {
 
 describe("rotated text", () => {
   test("reads a page that is drawn sideways", async () => {
-    const runs = ["con un amigo", "de la escuela."].map((text, index) => ({ text, x: 200 + 13 * index, y: 600, angle: 90 }));
+    const runs = ["con un amigo", "de la escuela."].map((text, index) => ({
+      text,
+      x: 200 + 13 * index,
+      y: 600,
+      angle: 90,
+    }));
 
     expect(await extractPage("es", runs)).toBe("con un amigo de la escuela.");
   });
@@ -79,6 +105,8 @@ describe("rotated text", () => {
   test("drops a diagonal watermark", async () => {
     const watermark = { text: "COPIA", x: 60, y: 220, size: 40, angle: 45 };
 
-    expect(await extractPage("es", [watermark, ...typesetLines(["Llovía mucho."])])).toBe("Llovía mucho.");
+    expect(await extractPage("es", [watermark, ...typesetLines(["Llovía mucho."])])).toBe(
+      "Llovía mucho.",
+    );
   });
 });

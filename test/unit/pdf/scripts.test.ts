@@ -1,6 +1,11 @@
 import { describe, expect, test } from "vitest";
 
-import { extractPage, typesetLines, typesetRightToLeft, typesetVertically } from "./typesetPdf";
+import {
+  extractPage,
+  typesetLines,
+  typesetRightToLeft,
+  typesetVertically,
+} from "@/test/fixtures/typesetPdf";
 
 describe("characters and spaces", () => {
   test.each([
@@ -17,13 +22,19 @@ describe("characters and spaces", () => {
   });
 
   test("infers a space from a narrow gap", async () => {
-    const runs = [{ text: "in", x: 60, y: 200 }, { text: "his", x: 73.8, y: 200 }];
+    const runs = [
+      { text: "in", x: 60, y: 200 },
+      { text: "his", x: 73.8, y: 200 },
+    ];
 
     expect(await extractPage("en", runs)).toBe("in his");
   });
 
   test("combines an accent that is drawn over its letter", async () => {
-    const runs = [{ text: "f¨", x: 60, y: 200 }, { text: "ur", x: 66.1, y: 200 }];
+    const runs = [
+      { text: "f¨", x: 60, y: 200 },
+      { text: "ur", x: 66.1, y: 200 },
+    ];
 
     expect(await extractPage("de", runs)).toBe("für");
   });
@@ -48,7 +59,9 @@ describe("readings", () => {
   test("drops furigana beside a vertical line", async () => {
     const furigana = typesetVertically(["としょかん"], { x: 510, y: 197, size: 5 });
 
-    expect(await extractPage("ja", [...typesetVertically(["図書館で勉強します。"]), ...furigana])).toBe("図書館で勉強します。");
+    expect(
+      await extractPage("ja", [...typesetVertically(["図書館で勉強します。"]), ...furigana]),
+    ).toBe("図書館で勉強します。");
   });
 
   test("keeps small kana that are not a reading", async () => {
