@@ -29,7 +29,7 @@ const AI_DISCLOSURES = [
   {
     icon: "book-open",
     title: "Look-ups",
-    subtitle: "The word you tap or save, with its sentence.",
+    subtitle: "The word you tap or save with its sentence, and each sentence you translate.",
   },
   {
     icon: "dumbbell",

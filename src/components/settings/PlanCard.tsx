@@ -7,16 +7,14 @@ import { Card } from "@/src/components/ui/Card";
 import type { IconName } from "@/src/components/ui/Icon";
 import { IconBadge } from "@/src/components/ui/IconBadge";
 import { Text } from "@/src/components/ui/Text";
-import { useTheme } from "@/src/theme/ThemeProvider";
 
 const PLAN_ICONS: Record<PlanId, IconName> = { free: "seedling", plus: "spa" };
 
 type PlanCardProps = { planId: PlanId; isCurrent: boolean };
 
 export function PlanCard({ planId, isCurrent }: PlanCardProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Card style={[styles.card, { borderColor: isCurrent ? colors.graphic : colors.card }]}>
+    <Card style={styles.card}>
       <IconBadge icon={PLAN_ICONS[planId]} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
@@ -36,7 +34,7 @@ export function PlanCard({ planId, isCurrent }: PlanCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12, borderWidth: 2 },
+  card: { flexDirection: "row", alignItems: "center", gap: 12 },
   texts: { flex: 1 },
   titleRow: {
     flexDirection: "row",

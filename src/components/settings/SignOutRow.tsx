@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
 import { formatCount } from "@/core/text/format";
 import { FormError } from "@/src/components/account/FormError";
@@ -31,12 +31,15 @@ export function SignOutRow(): ReactElement {
 
 function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const session = useSession();
-  const flush = useMutation({ mutationFn: flushOutbox });
+  const { mutate: startFlush, ...flush } = useMutation({ mutationFn: flushOutbox });
   const signOut = useMutation({ mutationFn: useSignOutAndClear() });
+
+  // Flushes on opening too, so that a warning does not appear between the taps of a double tap.
+  useEffect(() => startFlush(session), [startFlush, session]);
 
   // A callback passed to `mutate` is dropped on unmount, so Cancel during the flush stops here.
   const flushThenSignOut = (): void =>
-    flush.mutate(session, {
+    startFlush(session, {
       onSuccess: (unsentChangeCount) => {
         if (unsentChangeCount === 0) signOut.mutate();
       },
@@ -61,7 +64,9 @@ function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElement {
     <ConfirmDialog
       {...content}
       isConfirming={flush.isPending || signOut.isPending}
-      onCancel={onCancel}
+      onCancel={() => {
+        if (!signOut.isPending) onCancel();
+      }}
     >
       <FormError error={signOut.error} />
     </ConfirmDialog>
