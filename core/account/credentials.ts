@@ -6,6 +6,8 @@ export const CODE_LIFETIME_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 128;
+const MAX_UNNORMALIZED_CODE_LENGTH = 32;
+const INVALID_CODE_MESSAGE = `Enter the ${CODE_LENGTH} digits from the email.`;
 const INVALID_EMAIL_MESSAGE = "That doesn't look like an email address.";
 
 /** The digits 0 to 9 as Arabic, Persian, Hindi and full-width keypads type them. */
@@ -35,8 +37,9 @@ export const newPasswordSchema = z
 
 export const codeSchema = z
   .string()
+  .max(MAX_UNNORMALIZED_CODE_LENGTH, { error: INVALID_CODE_MESSAGE, abort: true })
   .overwrite(normalizeCode)
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the email.`);
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);
 
 export const passwordSignInSchema = z.object({
   email: emailSchema,
