@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { groupSpansByParagraph, splitParagraphs } from "@/core/reader/paragraphs";
 import { createRubySegments } from "@/core/reader/ruby";
-import { shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
+import { convertKoreanPunctuation, shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
 import { sliceRange } from "@/core/text/ranges";
 
 describe("paragraphs", () => {
@@ -55,6 +55,13 @@ describe("vertical text", () => {
     const uprightRuns = splitByOrientation(text).filter((run) => run.orientation !== "mixed");
     const orientations = Object.fromEntries(uprightRuns.map((run) => [run.text, run.orientation]));
     expect(orientations).toEqual(expected);
+  });
+
+  test.each([
+    ["“네, 맞아요.”", "『네、맞아요。』"],
+    ["3.5와 1,000...", "3.5와 1,000..."],
+  ])("Korean %s is punctuated as %s", (text, expected) => {
+    expect(convertKoreanPunctuation(text)).toBe(expected);
   });
 
   test.each([

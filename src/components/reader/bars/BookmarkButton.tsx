@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from "react";
 
 import { IconButton } from "@/src/components/ui/IconButton";
+import { ModalOverlay } from "@/src/components/ui/ModalOverlay";
 import { useToast } from "@/src/hooks/useToast";
 
-import { BookmarkNoteSheet } from "../sheets/BookmarkNoteSheet";
+import { BookmarkNotePanel } from "../sheets/BookmarkNotePanel";
 import { useBookmarks } from "../useBookmarks";
 
 type BookmarkButtonProps = { itemId: string; pageNumber: number };
@@ -15,6 +16,7 @@ export function BookmarkButton({ itemId, pageNumber }: BookmarkButtonProps): Rea
   const bookmark = bookmarks.find(({ page_no }) => page_no === pageNumber);
   const editedBookmark = bookmarks.find(({ page_no }) => page_no === editedPageNumber);
 
+  const closeNote = (): void => setEditedPageNumber(undefined);
   const bookmarkPage = async (): Promise<void> => {
     const isAdded = await addBookmark(pageNumber);
     if (!isAdded) return;
@@ -34,10 +36,9 @@ export function BookmarkButton({ itemId, pageNumber }: BookmarkButtonProps): Rea
         onPress={bookmark ? () => removeBookmark(bookmark) : bookmarkPage}
       />
       {editedBookmark && (
-        <BookmarkNoteSheet
-          bookmark={editedBookmark}
-          onClose={() => setEditedPageNumber(undefined)}
-        />
+        <ModalOverlay label="Bookmark note" justifyContent="flex-end" onClose={closeNote}>
+          <BookmarkNotePanel bookmark={editedBookmark} onDone={closeNote} />
+        </ModalOverlay>
       )}
     </>
   );

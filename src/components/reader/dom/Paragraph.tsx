@@ -4,7 +4,7 @@ import type { LanguageCode } from "@/core/languages";
 import type { SpanParagraph } from "@/core/reader/paragraphs";
 import { createRubySegments } from "@/core/reader/ruby";
 import type { ReaderSettings } from "@/core/reader/settings";
-import { shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
+import { convertKoreanPunctuation, shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
 import type { TextRange } from "@/core/text/ranges";
 import type { TextSpan } from "@/core/text/spans";
 import { PickerButton } from "@/src/components/text/PickerButton";
@@ -56,9 +56,10 @@ export function Paragraph({
   onSelectOffset,
   onOpenPicker,
 }: ParagraphProps): ReactElement {
-  const renderContent = ({ text, reading }: TextSpan): ReactNode => {
+  const renderContent = ({ text, reading, isWord }: TextSpan): ReactNode => {
     if (reading && settings.show_readings) return renderRuby(text, reading, lang, colors.muted);
-    return settings.vertical ? renderVerticalText(text) : text;
+    if (!settings.vertical) return text;
+    return renderVerticalText(lang === "ko" && !isWord ? convertKoreanPunctuation(text) : text);
   };
 
   const renderSpan = (span: TextSpan, index: number): ReactElement => {

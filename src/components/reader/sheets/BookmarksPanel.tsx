@@ -9,7 +9,7 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { SheetContent } from "@/src/components/ui/Sheet";
 
 import { useBookmarks } from "../useBookmarks";
-import { BookmarkNoteSheet } from "./BookmarkNoteSheet";
+import { BookmarkNotePanel } from "./BookmarkNotePanel";
 import { SnippetRow } from "./SnippetRow";
 
 type BookmarksPanelProps = {
@@ -29,6 +29,9 @@ export function BookmarksPanel({
   const [editedBookmark, setEditedBookmark] = useState<Bookmark>();
   const textByPageNumber = new Map(pages.map((page) => [page.page_no, page.text]));
 
+  if (editedBookmark) {
+    return <BookmarkNotePanel bookmark={editedBookmark} onDone={() => setEditedBookmark(undefined)} />;
+  }
   return (
     <SheetContent title="Bookmarks" hasRows>
       {bookmarks.length === 0 && (
@@ -64,9 +67,6 @@ export function BookmarksPanel({
           />
         </View>
       ))}
-      {editedBookmark && (
-        <BookmarkNoteSheet bookmark={editedBookmark} onClose={() => setEditedBookmark(undefined)} />
-      )}
     </SheetContent>
   );
 }
