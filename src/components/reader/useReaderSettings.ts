@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useOptimistic } from "react";
+import { startTransition, useEffect, useEffectEvent, useMemo, useOptimistic } from "react";
 
 import { getReaderSettings, hasOwnSettings, type ReaderSettings } from "@/core/reader/settings";
 import type { LibraryItem } from "@/core/records/types";
@@ -11,11 +11,20 @@ export type ReaderSettingsControls = {
   changeSettings: (changes: Partial<ReaderSettings>) => void;
 };
 
+/** Keeps its identity while the values are equal, so saving a position does not redraw the page. */
+function useStoredSettings(item: LibraryItem): ReaderSettings {
+  const defaultTheme = useTheme().isSystemDark ? "dark" : "light";
+  const settings = getReaderSettings(item, useRecords("libraryItems"), defaultTheme);
+  const { theme, font_size, vertical, show_readings, mark_saved_words } = settings;
+  return useMemo(
+    () => ({ theme, font_size, vertical, show_readings, mark_saved_words }),
+    [theme, font_size, vertical, show_readings, mark_saved_words],
+  );
+}
+
 export function useReaderSettings(item: LibraryItem): ReaderSettingsControls {
   const write = useWrite();
-  const { isSystemDark } = useTheme();
-  const libraryItems = useRecords("libraryItems");
-  const storedSettings = getReaderSettings(item, libraryItems, isSystemDark ? "dark" : "light");
+  const storedSettings = useStoredSettings(item);
   const [settings, setOptimisticSettings] = useOptimistic(storedSettings);
 
   const saveSettings = (changes: Partial<ReaderSettings>): Promise<boolean> =>

@@ -2,7 +2,11 @@ import { describe, expect, test } from "vitest";
 
 import { groupSpansByParagraph, splitParagraphs } from "@/core/reader/paragraphs";
 import { createRubySegments } from "@/core/reader/ruby";
-import { convertKoreanPunctuation, shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
+import {
+  convertKoreanPunctuation,
+  shouldIndent,
+  splitByOrientation,
+} from "@/core/reader/verticalText";
 import { sliceRange } from "@/core/text/ranges";
 
 describe("paragraphs", () => {

@@ -4,7 +4,11 @@ import type { LanguageCode } from "@/core/languages";
 import type { SpanParagraph } from "@/core/reader/paragraphs";
 import { createRubySegments } from "@/core/reader/ruby";
 import type { ReaderSettings } from "@/core/reader/settings";
-import { convertKoreanPunctuation, shouldIndent, splitByOrientation } from "@/core/reader/verticalText";
+import {
+  convertKoreanPunctuation,
+  shouldIndent,
+  splitByOrientation,
+} from "@/core/reader/verticalText";
 import type { TextRange } from "@/core/text/ranges";
 import type { TextSpan } from "@/core/text/spans";
 import { PickerButton } from "@/src/components/text/PickerButton";

@@ -39,7 +39,7 @@ export function NativePageView(props: PageViewProps): ReactElement {
             onPress={() => selection.clear()}
             style={[styles.page, { paddingBottom: coveredHeight }]}
           >
-            {splitParagraphs(passage.text).map((range, index) => (
+            {splitParagraphs(passage.text).map((range) => (
               <TappableText
                 key={range.start}
                 passage={passage}
@@ -52,7 +52,7 @@ export function NativePageView(props: PageViewProps): ReactElement {
                 variant="reading"
                 style={textStyle}
                 onLayout={({ nativeEvent }) =>
-                  handleParagraphLayout(index, { ...range, ...nativeEvent.layout })
+                  handleParagraphLayout({ ...range, ...nativeEvent.layout })
                 }
                 onSelect={handleWordSelect}
               />

@@ -36,7 +36,9 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <Animated.View style={[styles.area, isDragging && styles.dragging, dragStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.area, isDragging && styles.dragging, dragStyle]}>
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
 import type { LayoutRectangle, ScrollView, ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -13,7 +20,7 @@ type ParagraphLayout = TextRange & LayoutRectangle;
 
 type PageScroll = {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  handleParagraphLayout: (index: number, layout: ParagraphLayout) => void;
+  handleParagraphLayout: (layout: ParagraphLayout) => void;
   /** `pageY` is absent when the word was chosen by keyboard or screen reader. */
   handleWordSelect: (pageY?: number) => void;
 };
@@ -38,24 +45,32 @@ export function usePageScroll({
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollYRef = useRef(0);
   const paragraphsRef = useRef(new Map<number, ParagraphLayout>());
-  /** The `pageY` that the last tap would have had with the page scrolled to its top. */
-  const tapYRef = useRef<number>(undefined);
+  /** `y` is the `pageY` that the tap would have had with the page scrolled to its top. */
+  const [lastTap, setLastTap] = useState<{ y?: number }>({});
 
-  const scrollToFocus = (): void => {
-    const selectedRange = selection.getSelectedWord()?.range;
-    const range = selectedRange ?? highlight;
-    if (!range) return;
+  const measureViewport = (onMeasure: (top: number, height: number) => void): void =>
+    scrollViewRef.current
+      ?.getNativeScrollRef()
+      ?.measure((_x, _y, _width, height, _pageX, pageY) => onMeasure(pageY, height));
 
-    scrollViewRef.current?.getNativeScrollRef()?.measure((_x, _y, _width, height, _left, top) => {
-      const visibleHeight = height - coveredHeight;
-      if (selectedRange && tapYRef.current !== undefined) {
-        const y = tapYRef.current - top + settings.font_size * WORD_CLEARANCE - visibleHeight;
-        if (y > scrollYRef.current) scrollViewRef.current?.scrollTo({ y, animated });
-        return;
-      }
+  const centerRange = (range: TextRange, bottomInset = 0): void =>
+    measureViewport((_top, height) => {
       const centerY = estimateCenterY([...paragraphsRef.current.values()], range);
       if (centerY === undefined) return;
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, centerY - visibleHeight / 2), animated });
+      const y = Math.max(0, centerY - (height - bottomInset) / 2);
+      scrollViewRef.current?.scrollTo({ y, animated });
+    });
+
+  const revealSelectedWord = (): void => {
+    const selectedWord = selection.getSelectedWord();
+    const tapY = lastTap.y;
+    if (!selectedWord || coveredHeight === 0) return;
+    if (tapY === undefined) return centerRange(selectedWord.range, coveredHeight);
+
+    measureViewport((top, height) => {
+      const sheetTop = top + height - coveredHeight;
+      const y = tapY + settings.font_size * WORD_CLEARANCE - sheetTop;
+      if (y > scrollYRef.current) scrollViewRef.current?.scrollTo({ y, animated });
     });
   };
 
@@ -64,7 +79,10 @@ export function usePageScroll({
     if (scrollYRef.current > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [passage.id]);
 
-  const handleHighlightChange = useEffectEvent(scrollToFocus);
+  const handleTap = useEffectEvent(revealSelectedWord);
+  useEffect(() => handleTap(), [lastTap]);
+
+  const handleHighlightChange = useEffectEvent(() => highlight && centerRange(highlight));
   useEffect(() => handleHighlightChange(), [highlight?.start]);
 
   return {
@@ -75,15 +93,13 @@ export function usePageScroll({
         scrollYRef.current = nativeEvent.contentOffset.y;
       },
       // The content grows by `coveredHeight`, which makes room to scroll its last lines up.
-      onContentSizeChange: scrollToFocus,
+      onContentSizeChange: revealSelectedWord,
     },
-    handleParagraphLayout: (index, layout) => {
-      paragraphsRef.current.set(index, layout);
-      if (highlight && containsOffset(layout, highlight.start)) scrollToFocus();
+    handleParagraphLayout: (layout) => {
+      paragraphsRef.current.set(layout.start, layout);
+      if (highlight && containsOffset(layout, highlight.start)) centerRange(highlight);
     },
-    handleWordSelect: (pageY) => {
-      tapYRef.current = pageY === undefined ? undefined : pageY + scrollYRef.current;
-      if (coveredHeight > 0) scrollToFocus();
-    },
+    handleWordSelect: (pageY) =>
+      setLastTap(pageY === undefined ? {} : { y: pageY + scrollYRef.current }),
   };
 }

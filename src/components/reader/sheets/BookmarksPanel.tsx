@@ -30,7 +30,9 @@ export function BookmarksPanel({
   const textByPageNumber = new Map(pages.map((page) => [page.page_no, page.text]));
 
   if (editedBookmark) {
-    return <BookmarkNotePanel bookmark={editedBookmark} onDone={() => setEditedBookmark(undefined)} />;
+    return (
+      <BookmarkNotePanel bookmark={editedBookmark} onDone={() => setEditedBookmark(undefined)} />
+    );
   }
   return (
     <SheetContent title="Bookmarks" hasRows>
