@@ -13,7 +13,11 @@ export function describeSyncState(state: SyncState, now: number): string {
       : "Nothing is waiting to be sent.";
 
   if (!isOnline) return `You're offline. ${outboxSummary}`;
-  if (errorCode) return `${getErrorMessage(new AppError(errorCode))} ${outboxSummary}`;
+  if (errorCode) {
+    // `AccountGuard` ends an invalid session, so here it means that a token refresh got no answer.
+    const shownCode = errorCode === "unauthenticated" ? "network_unavailable" : errorCode;
+    return `${getErrorMessage(new AppError(shownCode))} ${outboxSummary}`;
+  }
   if (isSyncing || unsentChangeCount > 0 || lastSyncedAt === null) return "Syncing…";
   return `Up to date as of ${formatPastTime(lastSyncedAt, now)}`;
 }
