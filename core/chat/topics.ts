@@ -5,5 +5,5 @@ export const SUGGESTED_TOPICS = [
   { label: "Job interview", icon: "briefcase" },
   { label: "At the doctor", icon: "stethoscope" },
   { label: "Shopping", icon: "shopping-bag" },
-  { label: "My weekend", icon: "sun" },
+  { label: "My weekend", icon: "coffee" },
 ];

@@ -32,7 +32,9 @@ export function StandInNotice({ lang, onSelectSentence }: ChatNoticeProps): Reac
         title="This partner is scripted."
         message="For a real model, set AI_BASE_URL in .env."
         action={{ label: "Sentences to try", onPress: () => setIsSheetOpen(true) }}
-        onDismiss={() => write((transaction) => transaction.setLocalValue(IS_NOTICE_DISMISSED, true))}
+        onDismiss={() =>
+          write((transaction) => transaction.setLocalValue(IS_NOTICE_DISMISSED, true))
+        }
       />
       {isSheetOpen && (
         <Sheet title="Sentences to try" hasRows onClose={() => setIsSheetOpen(false)}>

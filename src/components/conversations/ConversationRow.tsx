@@ -18,7 +18,9 @@ function getTopicIcon({ topic, source_item_id }: Conversation): IconName {
   return SUGGESTED_TOPICS.find(({ label }) => label === topic)?.icon ?? "comment";
 }
 
-export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
+type ConversationRowProps = { conversation: Conversation; disabled?: boolean };
+
+export function ConversationRow({ conversation, disabled }: ConversationRowProps): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const { id, title, lang, formality, last_message_at } = conversation;
@@ -36,6 +38,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             {formatPastTime(last_message_at, now)}
           </Text>
         }
+        disabled={disabled}
         onPress={() => navigation.navigate("Chat", { conversationId: id })}
       />
     </ThemeProvider>

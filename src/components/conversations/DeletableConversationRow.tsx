@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -23,6 +23,8 @@ export function DeletableConversationRow({
 }: DeletableConversationRowProps): ReactElement {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // In a browser, a swipe with a mouse ends in a click, which would open the conversation.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   return (
     <Swipeable
@@ -33,6 +35,8 @@ export function DeletableConversationRow({
           <Icon name="trash-alt" size={18} color="bad" />
         </View>
       )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => {
         swipeableRef.current?.close();
         onDelete();
@@ -40,7 +44,7 @@ export function DeletableConversationRow({
     >
       <View style={[styles.row, { backgroundColor: colors.card }]}>
         <View style={styles.summary}>
-          <ConversationRow conversation={conversation} />
+          <ConversationRow conversation={conversation} disabled={isSwiping} />
         </View>
         {isEditing && (
           <IconButton

@@ -1,0 +1,85 @@
+import { createConversation } from "@/test/fixtures/conversations";
+
+import { expect, getButton, getVisibleText, openTab, signIn, test } from "../support/app";
+import {
+  getConversationRow,
+  getFeedback,
+  getMessageInput,
+  getPartnerTexts,
+  openConversation,
+  readThread,
+  sendMessage,
+} from "../support/chat";
+
+async function swipeLeft(page, row) {
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+test("a swipe deletes a conversation after confirmation", async ({ page, learner }) => {
+  await learner.seed((transaction) => {
+    createConversation(transaction, { title: "Viajes" });
+    createConversation(transaction, { title: "Reisen", lang: "de", formality: "formal" });
+  });
+  await signIn(page, learner);
+  await openTab(page, "Chats");
+  await expect(getConversationRow(page, "Reisen")).toContainText("German · Formal");
+
+  await swipeLeft(page, getConversationRow(page, "Viajes"));
+  await getButton(page.getByRole("dialog"), "Delete").click();
+
+  await expect(getConversationRow(page, "Viajes")).toBeHidden();
+  await expect(getConversationRow(page, "Reisen")).toBeVisible();
+  await expect.poll(() => learner.getRecords("conversations")).toMatchObject([{ title: "Reisen" }]);
+});
+
+test("a formality change is marked, and applies to the next reply", async ({ page, learner }) => {
+  await openConversation(page, learner, { formality: "casual" });
+
+  await getButton(page, "Formality: Casual").click();
+  await page.getByRole("radio", { name: "Polite" }).click();
+  await sendMessage(page, "Ayer fui al mercado.");
+
+  await expect(getPartnerTexts(page)).toHaveCount(2);
+  await expect(page.getByText("Polite from here on")).toBeVisible();
+  expect((await readThread(page)).at(-1)).toContain("usted");
+});
+
+test("a suggested reply can be sent, and gets a tick", async ({ page, learner }) => {
+  await openConversation(page, learner);
+
+  await getButton(page, "What can I say?").click();
+  const sheet = page.getByRole("dialog", { name: "What can I say?" });
+  await expect(getButton(sheet, "Listen")).toHaveCount(3);
+  await sheet.getByRole("button", { name: "Yesterday I went to the market." }).click();
+  await expect(getMessageInput(page)).toHaveValue("Ayer fui al mercado.");
+  await getButton(page, "Send").click();
+
+  await expect(getFeedback(page)).toContainText("Correct");
+});
+
+test("a turn in the native language shows how to say it", async ({ page, learner }) => {
+  await openConversation(page, learner);
+
+  await sendMessage(page, "I like fish.");
+
+  await expect(getFeedback(page)).toContainText("How to say it");
+  await expect(page.getByTestId("user-correction")).toHaveText("Me gusta el pescado.");
+});
+
+test("the recap groups corrections by pattern and leads to practice", async ({ page, learner }) => {
+  await openConversation(page, learner);
+  await sendMessage(page, "Ayer yo voy al mercado y compré dos manzana.");
+  await expect(getFeedback(page)).toBeVisible();
+
+  await getButton(page, "Recap").click();
+  await expect(getVisibleText(page, "0 correct · 1 to learn from")).toBeVisible();
+  await expect(page.getByRole("group", { name: "Plural nouns" })).toContainText("manzanas");
+  await getButton(page, "Practise Preterite").click();
+
+  const patterns = await learner.getRecords("grammarPatterns");
+  await expect(page).toHaveURL(new RegExp(patterns.find(({ key }) => key === "preterite").id));
+});
