@@ -39,7 +39,7 @@ test("due terms are those of the conversation's language, longest overdue first"
   expect(context.due_terms).toEqual(["perro", "gato"]);
 });
 
-test("weak patterns are ranked by smoothed error rate", async () => {
+test("weak patterns are those with errors in the conversation's language, weakest first", async () => {
   const sharedFields = { lang: "es", label: "Pattern", last_seen: 0, example: "" };
   const context = await loadContextAfter((transaction) =>
     createRecords(transaction, "grammarPatterns", sharedFields, [

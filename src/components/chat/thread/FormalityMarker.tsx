@@ -20,6 +20,6 @@ export function FormalityMarker({ formality }: { formality: Formality }): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 4 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingTop: 16, paddingBottom: 4 },
   line: { flex: 1, height: 1 },
 });

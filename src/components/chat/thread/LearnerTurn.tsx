@@ -49,6 +49,6 @@ export function LearnerTurn({ turn, isLatest, isAnimated }: LearnerTurnProps): R
 }
 
 const styles = StyleSheet.create({
-  turn: { gap: 4 },
+  turn: { gap: 4, paddingTop: 12 },
   progress: { alignItems: "flex-end", paddingHorizontal: 4 },
 });

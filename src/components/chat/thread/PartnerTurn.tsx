@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import type { Message } from "@/core/records/types";
 import { Divider } from "@/src/components/ui/Divider";
@@ -12,7 +13,7 @@ import { Translation } from "./Translation";
 export function PartnerTurn({ message }: { message: Message }): ReactElement {
   const [isTranslated, setIsTranslated] = useState(false);
   return (
-    <Bubble variant="partner" role="group" aria-label="Partner">
+    <Bubble variant="partner" role="group" aria-label="Partner" style={styles.turn}>
       <MessageText message={message} field="text" />
       {isTranslated && (
         <>
@@ -33,3 +34,7 @@ export function PartnerTurn({ message }: { message: Message }): ReactElement {
     </Bubble>
   );
 }
+
+const styles = StyleSheet.create({
+  turn: { marginTop: 12 },
+});

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { buildThread, type ThreadItem } from "@/core/chat/thread";
 import type { Conversation, Message } from "@/core/records/types";
@@ -25,7 +25,7 @@ export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps
   const [lastTimeAtMount] = useState(messages.at(-1)?.created_at ?? 0);
   const latestTurnId = messages.findLast(({ role }) => role === "user")?.id;
 
-  const renderContent = (item: ThreadItem): ReactElement => {
+  const renderItem = ({ item }: { item: ThreadItem }): ReactElement => {
     if (item.kind === "formality_change") return <FormalityMarker formality={item.formality} />;
     const { message } = item;
     if (message.role === "assistant") return <PartnerTurn message={message} />;
@@ -44,13 +44,13 @@ export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps
       ref={ref}
       inverted
       data={buildThread(messages, conversation.formality).reverse()}
-      renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
+      renderItem={renderItem}
       ListFooterComponent={
         <ConversationOpening conversationId={conversation.id} isEmpty={messages.length === 0} />
       }
       ListFooterComponentStyle={styles.opening}
       initialNumToRender={8}
-      windowSize={7}
+      windowSize={5}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       style={{ marginBottom: bottomInset }}
@@ -60,7 +60,6 @@ export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 14, paddingVertical: 8 },
-  item: { paddingVertical: 6 },
-  opening: { gap: 8, paddingVertical: 6 },
+  content: { paddingHorizontal: 14, paddingVertical: 14 },
+  opening: { gap: 4 },
 });
