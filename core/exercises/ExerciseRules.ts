@@ -25,12 +25,14 @@ export type BuildContext = {
   random: Random;
 };
 
+/** `text` is in the language being studied, and `meaning` in the native language. */
+export type SolutionLine = { text: string; meaning?: string };
+
 /** An item in short, for feedback and results. */
 export type ItemSummary = {
   /** In the learner's native language; empty if the item asks nothing in words. */
   question: string;
-  /** In the language being studied. */
-  solution: string;
+  solution: SolutionLine[];
 };
 
 type ExerciseSchemas<Draft, Content> = {

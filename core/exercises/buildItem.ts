@@ -13,6 +13,7 @@ const MAX_EXPLANATION_LENGTH = 500;
 type BuildOptions = {
   lang: LanguageCode;
   word: Pick<Word, "id" | "term"> | null;
+  /** The set's other items of the same type. */
   acceptedItems: ExerciseItem[];
   random: Random;
 };
@@ -22,7 +23,7 @@ export type BuildResult = { item?: ExerciseItem; defect?: ItemDefect };
 
 function getItemKey(item: ExerciseItem, lang: LanguageCode): string {
   const { question, solution } = summarizeItem(item);
-  return getAnswerKey(`${item.type} ${question} ${solution}`, lang);
+  return getAnswerKey([question, ...solution.map(({ text }) => text)].join("|"), lang);
 }
 
 /** Turns a generator's draft into a checked item with shuffled options. */

@@ -65,7 +65,7 @@ export function buildUserPrompt({ material, pendingItems, acceptedItems }: Draft
     ...pendingItems.map((item, index) => `${index + 1}. ${describeItem(item, material.lang)}`),
   ];
   const usedSolutions = acceptedItems.map((item) =>
-    truncateText(summarizeItem(item).solution, MAX_SUMMARY_LENGTH),
+    truncateText(summarizeItem(item).solution[0].text, MAX_SUMMARY_LENGTH),
   );
   if (usedSolutions.length > 0) lines.push(`Already used, so avoid: ${quoteData(usedSolutions)}`);
   return lines.join("\n");

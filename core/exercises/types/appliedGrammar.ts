@@ -42,5 +42,8 @@ export const APPLIED_GRAMMAR_RULES = defineExerciseRules({
     return unchangedVerdict === "correct" || verdict === unchangedVerdict ? "incorrect" : verdict;
   },
 
-  summarizeContent: ({ instruction, answer }) => ({ question: instruction, solution: answer }),
+  summarizeContent: ({ instruction, answer }) => ({
+    question: instruction,
+    solution: [{ text: answer }],
+  }),
 });

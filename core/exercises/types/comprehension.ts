@@ -32,5 +32,5 @@ export const COMPREHENSION_RULES = defineExerciseRules({
   findDefect: findChoiceDefect,
   isTermTested: ({ passage }, term, lang) => containsTerm(passage, term, lang),
   gradeResponse: gradeChoice,
-  summarizeContent: ({ question, answer }) => ({ question, solution: answer }),
+  summarizeContent: ({ question, answer }) => ({ question, solution: [{ text: answer }] }),
 });

@@ -36,5 +36,8 @@ export const GAP_FILL_RULES = defineExerciseRules({
 
   isTermTested: ({ answer }, term, lang) => getAnswerKey(answer, lang) === getAnswerKey(term, lang),
   gradeResponse: gradeChoice,
-  summarizeContent: ({ hint, cloze }) => ({ question: hint, solution: formatCloze(cloze) }),
+  summarizeContent: ({ hint, cloze }) => ({
+    question: hint,
+    solution: [{ text: formatCloze(cloze) }],
+  }),
 });

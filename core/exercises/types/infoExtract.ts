@@ -32,5 +32,5 @@ export const INFO_EXTRACT_RULES = defineExerciseRules({
   findDefect: findChoiceDefect,
   isTermTested: ({ answer }, term, lang) => containsTerm(answer, term, lang),
   gradeResponse: gradeChoice,
-  summarizeContent: ({ question, answer }) => ({ question, solution: answer }),
+  summarizeContent: ({ question, answer }) => ({ question, solution: [{ text: answer }] }),
 });

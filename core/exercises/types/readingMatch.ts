@@ -42,6 +42,6 @@ export const READING_MATCH_RULES = defineExerciseRules({
 
   summarizeContent: ({ texts, meanings }) => ({
     question: "",
-    solution: texts.map((text, index) => `${text} = ${meanings[index]}`).join("\n"),
+    solution: texts.map((text, index) => ({ text, meaning: meanings[index] })),
   }),
 });

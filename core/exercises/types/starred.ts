@@ -23,5 +23,5 @@ export const STARRED_RULES = defineExerciseRules({
   findDefect: () => undefined,
   isTermTested: () => true,
   gradeResponse: ({ answer }, response, lang) => gradeTypedAnswer(response, [answer], lang),
-  summarizeContent: ({ clue, answer }) => ({ question: clue, solution: answer }),
+  summarizeContent: ({ clue, answer }) => ({ question: clue, solution: [{ text: answer }] }),
 });

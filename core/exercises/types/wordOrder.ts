@@ -56,5 +56,8 @@ export const WORD_ORDER_RULES = defineExerciseRules({
     return orderKeys.includes(getOrderKey(response, lang)) ? "correct" : "incorrect";
   },
 
-  summarizeContent: ({ meaning, sentence }) => ({ question: meaning, solution: sentence }),
+  summarizeContent: ({ meaning, sentence }) => ({
+    question: meaning,
+    solution: [{ text: sentence }],
+  }),
 });

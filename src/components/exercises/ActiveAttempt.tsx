@@ -7,14 +7,13 @@ import type { ExerciseSet } from "@/core/records/types";
 import { FadeIn } from "@/src/components/ui/FadeIn";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { ProgressHeader } from "@/src/components/ui/ProgressHeader";
-import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
-import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { EXERCISE_VIEWS, type ExerciseView } from "./exerciseViews";
 import { FeedbackPanel } from "./FeedbackPanel";
 import type { InteractionProps } from "./interactions/InteractionLayout";
+import { ItemHeading } from "./ItemHeading";
 import { useActiveAttempt } from "./useActiveAttempt";
 
 type ActiveAttemptProps = { set: ExerciseSet; items: ExerciseItem[]; onFinish: () => void };
@@ -32,15 +31,7 @@ export function ActiveAttempt({ set, items, onFinish }: ActiveAttemptProps): Rea
       <ProgressHeader stepNumber={index + 1} stepCount={items.length}>
         <IconButton icon="times" label="Close" color="text" onPress={() => navigation.goBack()} />
       </ProgressHeader>
-      <Text
-        variant="captionStrong"
-        color="ink"
-        role="heading"
-        aria-live="polite"
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <ItemHeading title={title} onSkip={feedback ? undefined : () => submitResponse("")} />
       <FadeIn key={index} offsetY={12} style={styles.item}>
         <ItemInteraction
           type={item.type}
@@ -72,6 +63,5 @@ function ItemInteraction<T extends ExerciseType>({
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   item: { flex: 1 },
 });

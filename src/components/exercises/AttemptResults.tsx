@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ExerciseItem } from "@/core/exercises/items";
 import type { ExerciseAttempt, ExerciseSet } from "@/core/records/types";
@@ -37,6 +37,7 @@ export function AttemptResults({
   const now = useNow();
   const { title, titleLang } = useSetTitle(set);
   const [attempt, ...earlierAttempts] = attempts;
+  const missedResponses = new Map(attempt.misses.map(({ index, response }) => [index, response]));
 
   return (
     <>
@@ -48,9 +49,14 @@ export function AttemptResults({
       <ScrollContent tabIndex={0}>
         <ScoreCard attempt={attempt} />
         {attempt.misses.length > 0 && <SectionTitle>Worth another look</SectionTitle>}
-        {attempt.misses.map(({ index, response }) => (
-          <MissCard key={index} item={items[index]} lang={set.lang} response={response} />
-        ))}
+        {items.map((item, index) => {
+          const response = missedResponses.get(index);
+          return (
+            response !== undefined && (
+              <MissCard key={index} item={item} lang={set.lang} response={response} />
+            )
+          );
+        })}
         {earlierAttempts.length > 0 && (
           <>
             <SectionTitle>Earlier tries</SectionTitle>
@@ -70,11 +76,9 @@ export function AttemptResults({
           </>
         )}
       </ScrollContent>
-      <Footer>
-        <View style={styles.buttons}>
-          <Button label="Try again" variant="secondary" onPress={onRetry} style={styles.button} />
-          <Button label="Done" onPress={() => navigation.goBack()} style={styles.button} />
-        </View>
+      <Footer isBar style={styles.buttons}>
+        <Button label="Try again" variant="secondary" onPress={onRetry} style={styles.button} />
+        <Button label="Done" onPress={() => navigation.goBack()} style={styles.button} />
       </Footer>
     </>
   );

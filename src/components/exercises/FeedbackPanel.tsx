@@ -15,6 +15,7 @@ import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { NativeLanguageText } from "./NativeLanguageText";
+import { Solution } from "./Solution";
 import type { Feedback } from "./useActiveAttempt";
 
 const VERDICT_TITLES: Record<Verdict, string> = {
@@ -48,8 +49,8 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactElement {
   const { verdict, knownWord } = feedback;
   const title = VERDICT_TITLES[verdict];
-  const solution = verdict === "correct" ? "" : summarizeItem(item).solution;
-  useAnnouncement(`${title}. ${solution} ${item.explanation}`);
+  const solution = verdict === "correct" ? [] : summarizeItem(item).solution;
+  useAnnouncement([title, ...solution.map(({ text }) => text), item.explanation].join(". "));
   useKeyboardShortcuts({ Enter: onContinue });
 
   return (
@@ -69,16 +70,7 @@ export function FeedbackPanel({
             </View>
             {knownWord && <Petals filledCount={knownWord.box} size={40} />}
           </View>
-          {solution ? (
-            <View>
-              <Text variant="caption" color="muted">
-                Right answer
-              </Text>
-              <Text variant="label" lang={lang}>
-                {solution}
-              </Text>
-            </View>
-          ) : null}
+          {solution.length > 0 && <Solution lines={solution} lang={lang} />}
           <NativeLanguageText variant="caption">{item.explanation}</NativeLanguageText>
         </View>
       </ScrollView>

@@ -9,6 +9,7 @@ import { Text } from "@/src/components/ui/Text";
 
 import { EXERCISE_VIEWS } from "./exerciseViews";
 import { NativeLanguageText } from "./NativeLanguageText";
+import { Solution } from "./Solution";
 
 type MissCardProps = { item: ExerciseItem; lang: LanguageCode; response: string };
 
@@ -20,15 +21,8 @@ export function MissCard({ item, lang, response }: MissCardProps): ReactElement 
         {EXERCISE_VIEWS[item.type].title}
       </Text>
       {question ? <NativeLanguageText variant="label">{question}</NativeLanguageText> : null}
-      <View>
-        <Text variant="caption" color="muted">
-          Right answer
-        </Text>
-        <Text variant="reading" color="good" lang={lang}>
-          {solution}
-        </Text>
-      </View>
-      {response ? (
+      <Solution lines={solution} lang={lang} />
+      {response && solution.length === 1 ? (
         <View>
           <Text variant="caption" color="muted">
             You answered

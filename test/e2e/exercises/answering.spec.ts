@@ -43,6 +43,21 @@ test("a typed answer without its accent is accepted and pointed out", async ({ p
   await expect(getFeedback(page)).toContainText(/Correct, but mind the accent.*Right answerárbol/);
 });
 
+test("a set can be finished with the keyboard alone", async ({ page, learner }) => {
+  const [gapFill, grammar] = await openSetForWord(page, learner, ["gap_fill", "grammar"]);
+  await expect(getButton(page, "faro")).toBeVisible();
+
+  await page.keyboard.press(`${gapFill.content.options.indexOf("faro") + 1}`);
+  await expect(getFeedback(page)).toBeVisible();
+  await page.keyboard.press("Enter");
+  await page.getByRole("textbox").fill(grammar.content.answer);
+  await page.keyboard.press("Enter");
+  await expect(getFeedback(page)).toBeVisible();
+  await page.keyboard.press("Enter");
+
+  await expect(page.getByRole("heading", { name: "2 of 2 right" })).toBeVisible();
+});
+
 test("without a voice, the hidden passage can be read", async ({ page, learner }) => {
   await openSetForWord(page, learner, ["listening_comp"]);
   const passage = page.getByText(DRAFTS.listening_comp.passage);

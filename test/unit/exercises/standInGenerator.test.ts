@@ -65,7 +65,7 @@ test.each(["ar", "en", "es", "ja", "ko", "zh"])(
 
     const items = await generateSet(["gap_fill"], { lang, passages: splitPassages(text, lang) });
 
-    for (const item of items) expect(text).toContain(summarizeItem(item).solution);
+    for (const item of items) expect(text).toContain(summarizeItem(item).solution[0].text);
   },
 );
 

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   },
   raised: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 16, boxShadow: CARD_SHADOW },
   flat: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -10,6 +10,9 @@ import { InteractionLayout, type InteractionProps } from "./InteractionLayout";
 import { Question } from "./Question";
 import { SentenceText } from "./SentenceText";
 
+/** Keeps removed text from joining up with its replacement, as Arabic letters would. */
+const THIN_SPACE = "\u2009";
+
 export function AppliedGrammar({
   content: { instruction, sentence, answer },
   lang,
@@ -38,7 +41,8 @@ export function AppliedGrammar({
         value={text}
         readOnly={result !== undefined}
         multiline
-        submitBehavior="blurAndSubmit"
+        // Makes Enter submit. react-native-web does not know its successor, `submitBehavior`.
+        blurOnSubmit
         onChangeText={setText}
         onSubmitEditing={response ? () => onSubmit(response) : undefined}
         style={styles.field}
@@ -59,9 +63,12 @@ function Segment({ segment: { kind, text } }: { segment: DiffSegment }): ReactEl
       {text}
     </SentenceText>
   ) : (
-    <SentenceText color="muted" style={styles.removed}>
-      {text}
-    </SentenceText>
+    <>
+      <SentenceText color="muted" style={styles.removed}>
+        {text}
+      </SentenceText>
+      {THIN_SPACE}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useRef, type PropsWithChildren, type ReactElement } from "react";
+import { StyleSheet, type ScrollView } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import type { ItemContent } from "@/core/exercises/items";
 import type { LanguageCode } from "@/core/languages";
@@ -31,26 +32,28 @@ export function InteractionLayout({
   onSubmit,
   children,
 }: InteractionLayoutProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  // The area shrinks as the keyboard opens, and a text field is always the last child.
+  const revealTextField = (): void => {
+    if (isKeyboardVisible) scrollView.current?.scrollToEnd({ animated: false });
+  };
+
   return (
     <>
-      {/* An answered item has no enabled control, so the keyboard needs the area itself to scroll. */}
-      <ScrollContent tabIndex={result ? 0 : undefined}>{children}</ScrollContent>
-      {!result && (
-        <Footer style={styles.footer}>
-          <Button
-            label="I don't know"
-            variant="text"
-            onPress={() => onSubmit("")}
-            style={styles.button}
-          />
-          {response !== undefined && (
-            <Button
-              label="Check"
-              disabled={!response}
-              onPress={() => onSubmit(response)}
-              style={styles.button}
-            />
-          )}
+      <ScrollContent
+        ref={scrollView}
+        // An answered item has no enabled control, so the area itself must take focus to scroll.
+        tabIndex={result ? 0 : undefined}
+        onLayout={revealTextField}
+        contentContainerStyle={isKeyboardVisible && styles.aboveKeyboard}
+      >
+        {children}
+      </ScrollContent>
+      {!result && response !== undefined && (
+        <Footer isBar>
+          <Button label="Check" disabled={!response} onPress={() => onSubmit(response)} />
         </Footer>
       )}
     </>
@@ -58,6 +61,5 @@ export function InteractionLayout({
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: "row" },
-  button: { flex: 1 },
+  aboveKeyboard: { paddingBottom: 8 },
 });

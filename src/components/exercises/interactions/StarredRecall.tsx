@@ -48,5 +48,5 @@ export function StarredRecall({
 const styles = StyleSheet.create({
   card: { gap: 12 },
   clueRow: { flexDirection: "row", alignItems: "center", gap: 12 },
-  clue: { flex: 1 },
+  clue: { flex: 1, minWidth: 0 },
 });

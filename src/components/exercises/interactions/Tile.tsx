@@ -21,7 +21,7 @@ export function Tile({ text, lang, state, ...props }: TileProps): ReactElement {
       {...props}
       style={[styles.tile, styles.raised, { backgroundColor: colors[background] }]}
     >
-      <Text variant="reading" color={foreground} lang={lang}>
+      <Text variant="reading" color={foreground} lang={lang} isCentered>
         {text}
       </Text>
     </Touchable>
@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: "100%",
-    alignItems: "center",
     paddingHorizontal: 12,
     paddingVertical: 9,
     borderRadius: 12,
