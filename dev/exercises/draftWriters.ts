@@ -12,7 +12,9 @@ import { EXERCISE_TEMPLATES, fillTemplate } from "./exerciseTemplates";
 import { writeGrammarDrafts } from "./grammarDrafts";
 import type { Usage } from "./usages";
 
-export type WriterContext = { lang: LanguageCode; plan: ItemPlan; usages: Usage[] };
+const MAX_CONTRAST_LENGTH = 120;
+
+type WriterContext = { lang: LanguageCode; plan: ItemPlan; usages: Usage[] };
 
 /** Returns the drafts that can be made from `usage`, best first. */
 export type DraftWriter<T extends ExerciseType> = (
@@ -45,8 +47,10 @@ function pickContrasts(usage: Usage, { usages, lang }: WriterContext): Usage[] {
   const contrasts: Usage[] = [];
   for (const candidate of usages) {
     if (contrasts.length === DISTRACTOR_COUNT) break;
-    if (![usage, ...contrasts].some((picked) => areConfusable(picked, candidate)))
+    const isShort = candidate.sentence.length <= MAX_CONTRAST_LENGTH;
+    if (isShort && ![usage, ...contrasts].some((picked) => areConfusable(picked, candidate))) {
       contrasts.push(candidate);
+    }
   }
   return contrasts;
 }

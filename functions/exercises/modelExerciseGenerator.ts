@@ -18,9 +18,13 @@ export function createModelExerciseGenerator(modelClient: ModelClient): Exercise
       const timeoutMs = deadline - Date.now();
       if (timeoutMs <= 0) throw new AppError("timeout");
 
+      // As metadata, the count constrains the model, yet a response with fewer items stays usable.
+      const itemsSchema = z
+        .array(getExerciseRules(type).draftSchema)
+        .meta({ minItems: pendingItems.length, maxItems: pendingItems.length });
       const { items } = await modelClient.completeJson({
         schemaName: `${type}_items`,
-        schema: z.object({ items: z.array(getExerciseRules(type).draftSchema) }),
+        schema: z.object({ items: itemsSchema }),
         systemPrompt: buildSystemPrompt(request),
         turns: [{ role: "user", content: buildUserPrompt(request) }],
         temperature: TEMPERATURE,

@@ -103,6 +103,16 @@ test("asks for the learner's level and native language", async () => {
   );
 });
 
+test("constrains each response to the number of items asked for", async () => {
+  await generatePatternSet(VALID_RESPONSES);
+
+  const [{ body }] = model.getRequests("grammar_items");
+  expect(body.response_format.json_schema.schema.properties.items).toMatchObject({
+    minItems: 3,
+    maxItems: 3,
+  });
+});
+
 test("streams the count of finished items", async () => {
   const readyCounts = [];
 

@@ -95,3 +95,9 @@ test("terms that fit no sentence still give a full set", async () => {
 
   expect(await generateSet(EXERCISE_TYPES, { words, starredWords: words })).toHaveLength(10);
 });
+
+test("a text that is one long word still gives a full set", async () => {
+  const passages = ["a".repeat(200)];
+
+  expect(await generateSet(["reading_match", "info_extract"], { passages })).toHaveLength(10);
+});

@@ -1,6 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, type ScrollView } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import type { PropsWithChildren, ReactElement } from "react";
 
 import type { ItemContent } from "@/core/exercises/items";
 import type { LanguageCode } from "@/core/languages";
@@ -32,25 +30,10 @@ export function InteractionLayout({
   onSubmit,
   children,
 }: InteractionLayoutProps): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-
-  // The area shrinks as the keyboard opens, and a text field is always the last child.
-  const revealTextField = (): void => {
-    if (isKeyboardVisible) scrollView.current?.scrollToEnd({ animated: false });
-  };
-
   return (
     <>
-      <ScrollContent
-        ref={scrollView}
-        // An answered item has no enabled control, so the area itself must take focus to scroll.
-        tabIndex={result ? 0 : undefined}
-        onLayout={revealTextField}
-        contentContainerStyle={isKeyboardVisible && styles.aboveKeyboard}
-      >
-        {children}
-      </ScrollContent>
+      {/* An answered item has no enabled control, so the area itself must take focus to scroll. */}
+      <ScrollContent tabIndex={result ? 0 : undefined}>{children}</ScrollContent>
       {!result && response !== undefined && (
         <Footer isBar>
           <Button label="Check" disabled={!response} onPress={() => onSubmit(response)} />
@@ -59,7 +42,3 @@ export function InteractionLayout({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveKeyboard: { paddingBottom: 8 },
-});
