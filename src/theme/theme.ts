@@ -28,6 +28,8 @@ export function createTheme(options: ThemeOptions): Theme {
   const isDark = readerTheme ? readerTheme === "dark" : isSystemDark;
   const systemColors = isSystemDark ? DARK_COLORS : LIGHT_COLORS;
   const accent = lang ? LANGUAGE_ACCENTS[lang] : BRAND_ACCENT;
+  // An opaque tint can equal the sepia surface, so that theme gets a translucent one.
+  const lightTint = readerTheme === "sepia" ? `${accent.fill}22` : accent.tint;
   return {
     ...options,
     isDark,
@@ -35,7 +37,7 @@ export function createTheme(options: ThemeOptions): Theme {
       ...(readerTheme ? READER_COLORS[readerTheme] : systemColors),
       fill: accent.fill,
       onFill: "#ffffff",
-      tint: isDark ? accent.tintDark : accent.tint,
+      tint: isDark ? accent.tintDark : lightTint,
       ink: isDark ? accent.inkDark : accent.ink,
       // For bars, petals and outlines, where `fill` lacks contrast against a dark surface.
       graphic: isDark ? accent.inkDark : accent.fill,
