@@ -10,6 +10,7 @@ function createProject(platform) {
     { ...transformOptions, caller: { ...transformOptions.caller, platform } },
   ];
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/components"],
     testMatch: ["**/*.test.ts?(x)"],
@@ -18,6 +19,7 @@ function createProject(platform) {
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/test/components/support/nativeModuleMocks.ts",
     ],
+    fakeTimers: { enableGlobally: true, doNotFake: ["queueMicrotask", "nextTick"] },
     transform: { "\\.[jt]sx?$": platformTransform, "\\.mjs$": platformTransform },
     transformIgnorePatterns: [
       nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
@@ -28,6 +30,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
-  testTimeout: 60_000,
+  testTimeout: 30_000,
   watchman: false,
 };
