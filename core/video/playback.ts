@@ -1,7 +1,8 @@
 import { z } from "zod";
 
+import { parseJson } from "@/core/parseJson";
+
 import { YOUTUBE_ID_PATTERN } from "./links/youTubeLinks";
-import { parseJson } from "./parseJson";
 
 export const webUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
 

@@ -8,7 +8,7 @@ function renderPage(title: string, body: string): string {
   <link rel="icon" href="data:,">
   <title>${title}</title>
   <style>
-    :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
+    :root { font: 16px/1.5 system-ui, sans-serif; }
     main { max-width: 640px; margin: auto; padding: 20px; }
     video { width: 100%; border-radius: 14px; }
     h2, p { margin: 4px 0; }

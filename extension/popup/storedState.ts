@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { CODE_LIFETIME_MINUTES } from "@/core/account/credentials";
 import { languageCodeSchema, type LanguageCode } from "@/core/languages";
-import { parseJson } from "@/core/video/parseJson";
+import { parseJson } from "@/core/parseJson";
 
 const LANGUAGE_KEY = "language";
 const CODE_REQUEST_KEY = "code-request";

@@ -3,7 +3,7 @@ const MAX_ROLLING_GAP_MS = 500;
 /** Roll-up captions show at most four rows. */
 const MAX_ROLLING_LINE_COUNT = 4;
 
-export type MultilineCue = { start_ms: number; end_ms: number; lines: string[] };
+type MultilineCue = { start_ms: number; end_ms: number; lines: string[] };
 
 /** Merges cues with the same start, such as duplicates or two speakers. `cues` are sorted. */
 export function mergeSimultaneousCues(cues: MultilineCue[]): MultilineCue[] {

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { AppError } from "@/core/errors";
+import { parseJson } from "@/core/parseJson";
 import type { VideoLink } from "@/core/video/links/VideoLink";
-import { parseJson } from "@/core/video/parseJson";
 import { webUrlSchema, type Playback } from "@/core/video/playback";
 import type { TextFetcher, TextResponse } from "@/functions/video/guardedFetcher";
 import type { CaptionTrack, Video, VideoSite } from "@/functions/video/VideoSite";

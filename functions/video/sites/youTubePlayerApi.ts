@@ -15,7 +15,8 @@ const PLAYABILITY_ERRORS: [RegExp, ErrorCode][] = [
   [/not a bot|try again later/i, "video_site_refused"],
   [/^AGE_|inappropriate|confirm your age|age-restricted/i, "video_age_restricted"],
   [/private/i, "video_private"],
-  [/^ERROR/, "video_gone"],
+  // An outdated client also gets `ERROR`, which must count as a refusal.
+  [/^ERROR.*(unavailable|removed|no longer available|any ?more)/i, "video_gone"],
   [/^UNPLAYABLE/, "video_restricted"],
 ];
 

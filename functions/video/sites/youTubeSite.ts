@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import { parseJson } from "@/core/parseJson";
 import type { VideoLink } from "@/core/video/links/VideoLink";
-import { parseJson } from "@/core/video/parseJson";
 import { getOptionalSetting } from "@/functions/platform/settings";
 import type { TextFetcher } from "@/functions/video/guardedFetcher";
 import type { Video, VideoSite } from "@/functions/video/VideoSite";

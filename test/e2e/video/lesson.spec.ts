@@ -27,6 +27,18 @@ test("the highlight and the progress follow the player", async ({ page, learner 
   await expect(getVisibleText(page, "French · 83%")).toBeVisible();
 });
 
+test("tapping a line beside its words seeks a paused video", async ({ page, learner }) => {
+  await openLesson(page, learner);
+  await getButton(page, "Go to 0:40").click();
+  await expectVideoState(page, { currentTime: 40 });
+
+  const cueRow = getButton(page, "Go to 0:28").locator("..");
+  await cueRow.click({ position: { x: 200, y: 4 } });
+
+  await expectVideoState(page, { currentTime: 28, paused: true });
+  await expect(getCurrentCue(page)).toContainText("Il a vingt-quatre mois.");
+});
+
 test("scrolling away offers a way back to the current line", async ({ page, learner }) => {
   await openLesson(page, learner);
   await getTranscript(page).hover();
@@ -104,6 +116,17 @@ test("the position is kept, and shows as the card's progress", async ({ page, le
   await getLessonCard(page).click();
 
   await expectVideoState(page, { currentTime: 12 });
+});
+
+test("Make exercises opens the exercise set, and pauses the video", async ({ page, learner }) => {
+  await openLesson(page, learner);
+  await getButton(page, "Play").click();
+  await expect(getVisibleText(page, "French · 0%")).toBeHidden();
+
+  await getButton(page, "Make exercises").click();
+
+  await expect(page).toHaveURL(/exercises.*itemId=/);
+  await expectVideoState(page, { paused: true });
 });
 
 test("offline, the transcript still reads and saves words", async ({ page, context, learner }) => {

@@ -41,7 +41,7 @@ const httpsServer = createHttpsServer(
   { key: keyAndCertificate, cert: keyAndCertificate },
   handleRequest,
 );
-// Doubles as a proxy, which hands every tunnel to `httpsServer`.
+// Also a CONNECT proxy, which passes every tunnel to `httpsServer`.
 const httpServer = createHttpServer(handleRequest).on("connect", (_request, socket) => {
   requestedPaths.push("CONNECT");
   socket.write("HTTP/1.1 200 OK\r\n\r\n");

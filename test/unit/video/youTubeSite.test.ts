@@ -77,6 +77,7 @@ test.each([
   ["AGE_CHECK_REQUIRED", undefined, "video_age_restricted"],
   ["LOGIN_REQUIRED", "This video is private", "video_private"],
   ["ERROR", "This video is unavailable", "video_gone"],
+  ["ERROR", "This application is not supported", "video_site_refused"],
   ["UNPLAYABLE", "Join this channel to get access", "video_restricted"],
   ["UNPLAYABLE", "This content isn't available, try again later.", "video_site_refused"],
 ])("reports the status %s (%s) as %s", async (status, reason, code) => {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { parsePlayback } from "@/core/video/playback";
 import type { PlaybackController } from "@/src/components/lesson/PlaybackController";
@@ -13,6 +13,8 @@ import { YouTubePlayer } from "./YouTubePlayer";
 const LETTERBOX_COLOR = "#1d2230";
 /** The smallest embed that YouTube allows. */
 const MIN_YOUTUBE_HEIGHT = 200;
+/** Leaves room for the transcript in a wide window of little height. */
+const MAX_HEIGHT_FRACTION = 0.4;
 
 type VideoPaneProps = {
   playbackJson: string | null;
@@ -25,19 +27,21 @@ export function VideoPane({ playbackJson, sourceUrl, controller }: VideoPaneProp
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<PlayerFailure | null>(null);
   const playback = parsePlayback(playbackJson);
+  const { height } = useWindowDimensions();
+  const frameStyle = [styles.frame, { maxHeight: height * MAX_HEIGHT_FRACTION }];
 
   if (!isOnline || !playback || failure) {
     return <VideoNotice failure={failure} sourceUrl={sourceUrl} onRetry={() => setFailure(null)} />;
   }
   if (playback.kind === "youtube") {
     return (
-      <View style={[styles.frame, styles.youTubeFrame]}>
+      <View style={[frameStyle, styles.youTubeFrame]}>
         <YouTubePlayer videoId={playback.video_id} controller={controller} onFailure={setFailure} />
       </View>
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={frameStyle}>
       <StreamPlayer
         url={Platform.OS === "web" ? playback.file_url : playback.adaptive_url}
         controller={controller}
@@ -48,6 +52,11 @@ export function VideoPane({ playbackJson, sourceUrl, controller }: VideoPaneProp
 }
 
 const styles = StyleSheet.create({
-  frame: { width: "100%", aspectRatio: 16 / 9, backgroundColor: LETTERBOX_COLOR },
+  frame: {
+    width: "100%",
+    alignSelf: "center",
+    aspectRatio: 16 / 9,
+    backgroundColor: LETTERBOX_COLOR,
+  },
   youTubeFrame: { minHeight: MIN_YOUTUBE_HEIGHT },
 });

@@ -55,7 +55,7 @@ export function CueRow({
   };
   const pauseAtCue = (): void => {
     controller.pause();
-    if (!isCurrent) controller.seekToCue(index);
+    if (controller.getState().cueIndex !== index) controller.seekToCue(index);
   };
 
   return (
@@ -102,7 +102,7 @@ export function CueRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 4, paddingHorizontal: 8, borderRadius: CARD_RADIUS },
+  row: { flexDirection: "row", gap: 8, paddingHorizontal: 8, borderRadius: CARD_RADIUS },
   reversedRow: { flexDirection: "row-reverse" },
   timestamp: {
     minWidth: MIN_TOUCH_SIZE,

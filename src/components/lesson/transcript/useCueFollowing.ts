@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState, type RefObject } from "react";
+import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import type { ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -14,11 +14,18 @@ type FollowingProps = Pick<
 > & {
   ref: RefObject<CueList | null>;
   onLoad: () => void;
+  onCommitLayoutEffect: () => void;
 };
 
 function isNearViewport(list: CueList, index: number): boolean {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   return startIndex - 1 <= index && index <= endIndex + 1;
+}
+
+/** Changes with the cue and with its layout, as after a rotation, but not with scrolling. */
+function createTargetKey(list: CueList, index: number, viewPosition: number): string {
+  const { width, height } = list.getWindowSize();
+  return [index, viewPosition, width, height, list.getLayout(index)?.height].join();
 }
 
 function scrollToCue(list: CueList, index: number, viewPosition: number, animated: boolean): void {
@@ -41,27 +48,32 @@ export function useCueFollowing(
   viewPosition: number,
 ): FollowingProps {
   const listRef = useRef<CueList>(null);
+  const isListLoadedRef = useRef(false);
   const isDraggingRef = useRef(false);
-  const [isListLoaded, setIsListLoaded] = useState(false);
+  const lastTargetKeyRef = useRef<string | null>(null);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => {
-    if (!isListLoaded) return;
-    let followedIndex: number | null = null;
-    const followCue = (): void => {
-      const { cueIndex, isFollowing } = controller.getState();
-      const shouldScroll = isFollowing && cueIndex !== followedIndex && !isDraggingRef.current;
-      followedIndex = isFollowing ? cueIndex : null;
-      if (shouldScroll && listRef.current)
-        scrollToCue(listRef.current, cueIndex, viewPosition, !isMotionReduced);
-    };
-    followCue();
-    return controller.subscribe(followCue);
-  }, [controller, isListLoaded, viewPosition, isMotionReduced]);
+  const followCue = (): void => {
+    const list = listRef.current;
+    if (!list || !isListLoadedRef.current) return;
+    const { cueIndex, isFollowing } = controller.getState();
+    const targetKey = isFollowing ? createTargetKey(list, cueIndex, viewPosition) : null;
+    if (targetKey === lastTargetKeyRef.current) return;
+    lastTargetKeyRef.current = targetKey;
+    if (isFollowing && !isDraggingRef.current)
+      scrollToCue(list, cueIndex, viewPosition, !isMotionReduced);
+  };
+
+  const handlePlaybackChange = useEffectEvent(followCue);
+  useEffect(() => controller.subscribe(() => handlePlaybackChange()), [controller]);
 
   return {
     ref: listRef,
-    onLoad: () => setIsListLoaded(true),
+    onLoad: () => {
+      isListLoadedRef.current = true;
+      followCue();
+    },
+    onCommitLayoutEffect: followCue,
     onScroll: () => {
       const list = listRef.current;
       if (list) controller.setIsFollowing(isNearViewport(list, controller.getState().cueIndex));
