@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexBasis: 0, alignItems: "flex-start", alignSelf: "center" },
   fullWidth: { flexBasis: "100%" },
   line: { maxWidth: "100%" },
-  longTerm: { fontSize: 20, lineHeight: 28 },
+  longTerm: { fontSize: 19, lineHeight: 26 },
 });

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import type { Word } from "@/core/records/types";
 import { Button } from "@/src/components/ui/Button";
@@ -17,18 +16,20 @@ type WordListProps = {
   onShowAll: () => void;
 };
 
+/** Not a FlashList, whose recycled rows leave the focus order scrambled after a search. */
 export function WordList({ words, searchId, onShowAll }: WordListProps): ReactElement {
-  const list = useRef<FlashListRef<Word>>(null);
+  const list = useRef<FlatList<Word>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchId]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       testID="word-list"
       data={words}
-      keyExtractor={(word) => word.id}
+      // Rows have no state, so keying by index lets a new search update them instead of remounting.
+      keyExtractor={(_word, index) => String(index)}
       renderItem={({ item, index }) => (
         <RowGroupItem index={index} rowCount={words.length}>
           <WordRow word={item} />
@@ -43,7 +44,7 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
           <Button label="Show all words" variant="secondary" onPress={onShowAll} />
         </EmptyState>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
