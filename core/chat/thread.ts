@@ -1,17 +1,16 @@
 import type { Formality } from "@/core/formality";
 import type { Message } from "@/core/records/types";
 
-export type ThreadItem =
-  | { kind: "message"; key: string; message: Message }
-  | { kind: "formality_change"; key: string; formality: Formality };
+type FormalityChange = { id: string; newFormality: Formality };
 
-/** Oldest first. A reply is stored 1 ms after its turn, so it precedes a turn of the same time. */
+export type ThreadItem = Message | FormalityChange;
+
+/** Oldest first. */
 export function sortMessages(messages: readonly Message[]): Message[] {
-  const getRank = ({ role }: Message): number => (role === "assistant" ? 0 : 1);
-  return [...messages].sort((a, b) => a.created_at - b.created_at || getRank(a) - getRank(b));
+  return [...messages].sort((a, b) => a.created_at - b.created_at);
 }
 
-/** Returns a time after every message and its reply, even if the device's clock is behind. */
+/** Leaves room for each reply, stored 1 ms after its turn, even if the device's clock is behind. */
 export function getNextTurnTime(messages: readonly Message[], now: number): number {
   return messages.reduce((time, { created_at }) => Math.max(time, created_at + 2), now);
 }
@@ -27,10 +26,8 @@ export function buildThread(
   currentFormality: Formality,
 ): ThreadItem[] {
   return sortedMessages.flatMap((message, index): ThreadItem[] => {
-    const item: ThreadItem = { kind: "message", key: message.id, message };
-    const formality = sortedMessages.at(index + 1)?.formality ?? currentFormality;
-    return formality === message.formality
-      ? [item]
-      : [item, { kind: "formality_change", key: `${message.id}/formality`, formality }];
+    const newFormality = sortedMessages.at(index + 1)?.formality ?? currentFormality;
+    if (newFormality === message.formality) return [message];
+    return [message, { id: `${message.id}/formality`, newFormality }];
   });
 }

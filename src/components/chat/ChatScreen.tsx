@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import type { FlatList } from "react-native";
 
-import type { ThreadItem } from "@/core/chat/thread";
+import type { Conversation } from "@/core/records/types";
 import { useWordSelection } from "@/src/components/text/useWordSelection";
 import { WordSheet } from "@/src/components/text/WordSheet";
 import { LoadingState } from "@/src/components/ui/LoadingState";
@@ -20,32 +19,29 @@ import { Composer, type ComposerHandle } from "./composer/Composer";
 import { MessageTextContext } from "./MessageText";
 import { Thread } from "./thread/Thread";
 import { ThreadAnnouncer } from "./thread/ThreadAnnouncer";
-import { useMessages } from "./useMessages";
+import { useOptimisticMessages } from "./useOptimisticMessages";
 import { useWordSheetInset } from "./useWordSheetInset";
 
 export function ChatScreen({ route }: ScreenProps<"Chat">): ReactElement {
-  const { conversationId } = route.params;
+  const conversation = useRecord("conversations", route.params.conversationId);
+  if (!conversation) return <MissingRecordScreen recordName="conversation" />;
   // A link can change the params of the mounted screen, whose state belongs to one conversation.
-  return <ChatScreenContent key={conversationId} conversationId={conversationId} />;
+  return <ChatScreenContent key={conversation.id} conversation={conversation} />;
 }
 
-function ChatScreenContent({ conversationId }: { conversationId: string }): ReactElement {
+function ChatScreenContent({ conversation }: { conversation: Conversation }): ReactElement {
+  const { id: conversationId, lang } = conversation;
   const { ChatNotice } = useServices();
   const { store } = useSession();
   const { showError } = useToast();
-  const conversation = useRecord("conversations", conversationId);
-  const messages = useMessages(conversationId);
+  const { messages, sendText } = useOptimisticMessages(conversation);
   const selection = useWordSelection({ shouldSaveOnSelect: true });
   const { bottomInset, setWordPosition, setSheetHeight } = useWordSheetInset();
-  const threadRef = useRef<FlatList<ThreadItem>>(null);
   const composerRef = useRef<ComposerHandle>(null);
 
   useEffect(() => {
     resumeConversation(store, conversationId).catch(showError);
   }, [store, conversationId, showError]);
-
-  if (!conversation) return <MissingRecordScreen recordName="conversation" />;
-  const { lang } = conversation;
 
   return (
     <ThemeProvider lang={lang}>
@@ -59,22 +55,13 @@ function ChatScreenContent({ conversationId }: { conversationId: string }): Reac
         )}
         {messages ? (
           <MessageTextContext value={{ lang, selection, onSelectWord: setWordPosition }}>
-            <Thread
-              ref={threadRef}
-              conversation={conversation}
-              messages={messages}
-              bottomInset={bottomInset}
-            />
+            <Thread conversation={conversation} messages={messages} bottomInset={bottomInset} />
             <ThreadAnnouncer messages={messages} />
           </MessageTextContext>
         ) : (
           <LoadingState />
         )}
-        <Composer
-          ref={composerRef}
-          conversation={conversation}
-          onSend={() => threadRef.current?.scrollToOffset({ offset: 0, animated: false })}
-        />
+        <Composer ref={composerRef} conversation={conversation} onSendText={sendText} />
         <WordSheet selection={selection} onHeightChange={setSheetHeight} />
       </Screen>
     </ThemeProvider>

@@ -8,14 +8,13 @@ import { deleteRecording, saveRecording } from "@/src/services/recordings";
 import { createId } from "@/src/storage/ids";
 import type { StoreTransaction } from "@/src/storage/StoreTransaction";
 
-/** Each action reports its own failure. A boolean result is whether the turn was stored. */
+/** Each action reports its own failure. */
 type TurnActions = {
-  sendText: (text: string) => Promise<boolean>;
-  sendRecording: (recording: FinishedRecording) => Promise<void>;
+  sendRecording: (recording: FinishedRecording) => void;
   /** Replaces `turn` and its reply with a new turn that keeps the recording. */
-  resendTurn: (turn: Message, text: string) => Promise<boolean>;
-  retryTurn: (turn: Message) => Promise<boolean>;
-  deleteTurn: (turn: Message) => Promise<void>;
+  resendTurn: (turn: Message, text: string) => void;
+  retryTurn: (turn: Message) => void;
+  deleteTurn: (turn: Message) => void;
 };
 
 export function useTurnActions(conversationId: string): TurnActions {
@@ -23,20 +22,17 @@ export function useTurnActions(conversationId: string): TurnActions {
   const { showError } = useToast();
   const write = useWrite();
 
-  const appendTurn = (transaction: StoreTransaction, text: string, audioUrl: string | null): void =>
-    addTurn(store, transaction, {
-      id: createId(),
-      conversation_id: conversationId,
-      text: text.trim(),
-      audio_url: audioUrl,
-    });
+  const appendTurn = (
+    transaction: StoreTransaction,
+    fields: Pick<Message, "text" | "audio_url">,
+  ): void =>
+    addTurn(store, transaction, { ...fields, id: createId(), conversation_id: conversationId });
 
   return {
-    sendText: (text) => write((transaction) => appendTurn(transaction, text, null)),
-
     sendRecording: async (recording) => {
       const name = await saveRecording(store, conversationId, recording).catch(showError);
-      if (name) await write((transaction) => appendTurn(transaction, "", name));
+      if (name)
+        await write((transaction) => appendTurn(transaction, { text: "", audio_url: name }));
     },
 
     resendTurn: (turn, text) =>
@@ -44,15 +40,16 @@ export function useTurnActions(conversationId: string): TurnActions {
         // After a double press, the first write has already replaced `turn`.
         if (!store.getRecord("messages", turn.id)) return;
         deleteTurnAndReply(transaction, turn);
-        appendTurn(transaction, text, turn.audio_url);
+        appendTurn(transaction, { text: text.trim(), audio_url: turn.audio_url });
       }),
 
     retryTurn: (turn) => write((transaction) => requeueTurn(store, transaction, turn)),
 
     deleteTurn: async (turn) => {
       const isDeleted = await write((transaction) => deleteTurnAndReply(transaction, turn));
-      if (isDeleted && turn.audio_url)
+      if (isDeleted && turn.audio_url) {
         await deleteRecording(store, turn.audio_url).catch(showError);
+      }
     },
   };
 }

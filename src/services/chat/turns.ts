@@ -8,7 +8,7 @@ import type { StoreTransaction } from "@/src/storage/StoreTransaction";
 
 import { enqueueConversation } from "./queuedConversations";
 
-type NewTurn = Pick<Message, "id" | "conversation_id" | "text" | "audio_url">;
+export type NewTurn = Pick<Message, "id" | "conversation_id" | "text" | "audio_url">;
 
 /** Appends a pending turn for the queue to deliver. The conversation's messages must be loaded. */
 export function addTurn(

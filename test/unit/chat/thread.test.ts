@@ -6,7 +6,7 @@ import { isSendableText } from "@/core/chat/turnText";
 
 function describeThread(formalities, currentFormality) {
   const messages = formalities.map((formality, index) => ({ id: `m${index}`, formality }));
-  return buildThread(messages, currentFormality).map((item) => item.formality ?? item.key);
+  return buildThread(messages, currentFormality).map((item) => item.newFormality ?? item.id);
 }
 
 test("each reply sorts directly after its turn, whatever the device's clock does", () => {

@@ -22,19 +22,21 @@ import { useVoiceInput } from "./useVoiceInput";
 
 export type ComposerHandle = { appendText: (text: string) => void };
 
-type ComposerProps = { conversation: Conversation; onSend: () => void; ref: Ref<ComposerHandle> };
+type ComposerProps = {
+  conversation: Conversation;
+  /** Resolves to whether the turn was stored. */
+  onSendText: (text: string) => Promise<boolean>;
+  ref: Ref<ComposerHandle>;
+};
 
-export function Composer({ conversation, onSend, ref }: ComposerProps): ReactElement {
+export function Composer({ conversation, onSendText, ref }: ComposerProps): ReactElement {
   const { colors } = useTheme();
-  const { sendText, sendRecording } = useTurnActions(conversation.id);
+  const { sendRecording } = useTurnActions(conversation.id);
   const [draft, updateDraft] = useDraft(conversation.id);
   const [areSuggestionsOpen, setAreSuggestionsOpen] = useState(false);
   const { isDenied: isMicrophoneDenied, refreshPermission } = useMicrophonePermission();
   const voiceInput = useVoiceInput({
-    onRecorded: (recording) => {
-      onSend();
-      void sendRecording(recording);
-    },
+    onRecorded: sendRecording,
     onStartFailed: refreshPermission,
   });
   useSpokenReplies(conversation, { isMuted: voiceInput.mode !== undefined });
@@ -45,9 +47,8 @@ export function Composer({ conversation, onSend, ref }: ComposerProps): ReactEle
   const sendDraft = async (): Promise<void> => {
     if (!isSendableText(draft)) return;
     // Writes run in order, so the turn is on disk before the stored draft is cleared.
-    const saving = sendText(draft);
+    const saving = onSendText(draft);
     updateDraft("");
-    onSend();
     if (!(await saving)) updateDraft(draft);
   };
 

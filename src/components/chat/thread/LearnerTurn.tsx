@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { hasAnalysis } from "@/core/chat/thread";
@@ -22,13 +22,15 @@ function getProgressLabel(turn: Message, jobState: ChatJobState | undefined): st
   return jobState?.phase === "backoff" ? "Pending · trying again" : "Pending";
 }
 
-type LearnerTurnProps = { turn: Message; isLatest: boolean; isAnimated: boolean };
+type LearnerTurnProps = { turn: Message; isLatest: boolean; isNew: boolean };
 
-export function LearnerTurn({ turn, isLatest, isAnimated }: LearnerTurnProps): ReactElement {
+export function LearnerTurn({ turn, isLatest, isNew }: LearnerTurnProps): ReactElement {
   const jobState = useChatJobState(turn.id);
   const progressLabel = getProgressLabel(turn, jobState);
   const isSettled = turn.status !== "pending" && jobState?.phase !== "running";
   const hasFailure = isSettled && (turn.status === "failed" || !hasAnalysis(turn));
+  // Fixed at mount, because a change of container would remount the turn.
+  const [isAnimated] = useState(isNew);
   const Container = isAnimated ? FadeIn : View;
 
   return (

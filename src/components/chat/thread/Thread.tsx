@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { buildThread, type ThreadItem } from "@/core/chat/thread";
@@ -9,39 +9,36 @@ import { FormalityMarker } from "./FormalityMarker";
 import { LearnerTurn } from "./LearnerTurn";
 import { PartnerTurn } from "./PartnerTurn";
 
-/** Keeps older messages still while they are read, and follows new ones from the bottom. */
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
-
 type ThreadProps = {
   conversation: Conversation;
   /** Oldest first. */
   messages: Message[];
   /** Raises the thread, to keep a selected word above the word sheet. */
   bottomInset: number;
-  ref: Ref<FlatList<ThreadItem>>;
 };
 
-export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps): ReactElement {
-  const [lastTimeAtMount] = useState(messages.at(-1)?.created_at ?? 0);
+export function Thread({ conversation, messages, bottomInset }: ThreadProps): ReactElement {
+  const listRef = useRef<FlatList<ThreadItem>>(null);
   const latestTurnId = messages.findLast(({ role }) => role === "user")?.id;
+  const [latestTurnIdAtMount] = useState(latestTurnId);
+  const newTurnId = latestTurnId === latestTurnIdAtMount ? undefined : latestTurnId;
+
+  useEffect(() => {
+    if (newTurnId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newTurnId]);
 
   const renderItem = ({ item }: { item: ThreadItem }): ReactElement => {
-    if (item.kind === "formality_change") return <FormalityMarker formality={item.formality} />;
-    const { message } = item;
-    if (message.role === "assistant") return <PartnerTurn message={message} />;
+    if ("newFormality" in item) return <FormalityMarker formality={item.newFormality} />;
+    if (item.role === "assistant") return <PartnerTurn message={item} />;
     return (
-      <LearnerTurn
-        turn={message}
-        isLatest={message.id === latestTurnId}
-        isAnimated={message.created_at > lastTimeAtMount}
-      />
+      <LearnerTurn turn={item} isLatest={item.id === latestTurnId} isNew={item.id === newTurnId} />
     );
   };
 
   return (
     // Inverted, so that it opens at the newest message and stays there as a reply streams in.
     <FlatList
-      ref={ref}
+      ref={listRef}
       inverted
       data={buildThread(messages, conversation.formality).reverse()}
       renderItem={renderItem}
@@ -51,7 +48,6 @@ export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps
       ListFooterComponentStyle={styles.opening}
       initialNumToRender={8}
       windowSize={5}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       style={{ marginBottom: bottomInset }}
       contentContainerStyle={styles.content}
@@ -60,6 +56,6 @@ export function Thread({ conversation, messages, bottomInset, ref }: ThreadProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 14, paddingVertical: 14 },
+  content: { padding: 14 },
   opening: { gap: 4 },
 });
