@@ -25,6 +25,7 @@ function exportApp(): string[] {
     EXPORT_DIRECTORY,
   ];
   execFileSync("expo", cliArguments, {
+    stdio: ["ignore", "ignore", "inherit"],
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
 

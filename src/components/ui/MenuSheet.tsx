@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { ListRow } from "./ListRow";
-import { Sheet } from "./Sheet";
 
 export type MenuAction = {
   label: string;
@@ -35,26 +34,6 @@ export function MenuRow({
       }
       onPress={onPress}
     />
-  );
-}
-
-type MenuSheetProps = { title: string; actions: MenuAction[]; onClose: () => void };
-
-/** Closes itself before it runs the chosen action. */
-export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
-  return (
-    <Sheet title={title} hasRows onClose={onClose}>
-      {actions.map((action) => (
-        <MenuRow
-          key={action.label}
-          {...action}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
-        />
-      ))}
-    </Sheet>
   );
 }
 

@@ -13,6 +13,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest"),
 );
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("react-native-pdf", () => "Pdf");
 jest.mock("react-native-webview", () => ({
   __esModule: true,
