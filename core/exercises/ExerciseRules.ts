@@ -18,7 +18,7 @@ export type ItemDefect =
   | "word_not_tested"
   | "duplicate_item";
 
-export type BuildContext = {
+type BuildContext = {
   lang: LanguageCode;
   /** The learner's word that the item should test. */
   term: string | null;

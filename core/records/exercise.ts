@@ -36,7 +36,6 @@ export const missSchema = z.strictObject({
   index: z.int().nonnegative(),
   response: z.string().max(MAX_RESPONSE_LENGTH),
 });
-export type Miss = z.infer<typeof missSchema>;
 
 export const exerciseAttemptFieldsSchema = z.strictObject({
   set_id: idSchema,

@@ -1,7 +1,7 @@
 import type { ItemDraft } from "@/core/exercises/items";
 import type { ExerciseType } from "@/core/records/exercise";
 
-export type TypeInstructions<T extends ExerciseType> = {
+type TypeInstructions<T extends ExerciseType> = {
   task: string;
   /** Describes every field, because some servers never show the JSON schema to the model. */
   fields: Record<keyof ItemDraft<T>, string>;

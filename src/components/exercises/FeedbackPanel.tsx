@@ -13,6 +13,7 @@ import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
+import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { NativeLanguageText } from "./NativeLanguageText";
 import { Solution } from "./Solution";
@@ -47,6 +48,7 @@ export function FeedbackPanel({
   continueLabel,
   onContinue,
 }: FeedbackPanelProps): ReactElement {
+  const { colors } = useTheme();
   const { verdict, knownWord } = feedback;
   const title = VERDICT_TITLES[verdict];
   const solution = verdict === "correct" ? [] : summarizeItem(item).solution;
@@ -54,7 +56,7 @@ export function FeedbackPanel({
   useKeyboardShortcuts({ Enter: onContinue });
 
   return (
-    <SheetPanel style={styles.panel}>
+    <SheetPanel style={[styles.panel, { borderColor: colors.line }]}>
       <ScrollView tabIndex={0} style={styles.scrollArea}>
         <View role="alert" aria-live="polite" style={styles.message}>
           <View style={styles.heading}>
@@ -80,7 +82,8 @@ export function FeedbackPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: "50%", gap: 16 },
+  // In dark mode the shadow is invisible, so a border sets the panel apart from the cards.
+  panel: { maxHeight: "50%", gap: 16, borderWidth: 1, borderBottomWidth: 0 },
   scrollArea: { flexGrow: 0 },
   message: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },

@@ -28,7 +28,7 @@ export async function waitForGeneratedItems(page, learner) {
   return parseItems(set.items);
 }
 
-export function getTileBank(page) {
+function getTileBank(page) {
   return page.getByRole("group", { name: "Words to place" });
 }
 
