@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import type { LanguageCode } from "@/core/languages";
-import { exerciseTypeSchema, type ExerciseType } from "@/core/records/exercise";
+import { parseJson } from "@/core/parseJson";
+import { EXERCISE_TYPES, type ExerciseType } from "@/core/records/exercise";
 import { idSchema } from "@/core/records/fields";
 
 import type { ExerciseRules, ItemSummary, Verdict } from "./ExerciseRules";
@@ -47,25 +48,20 @@ export function getExerciseRules<T extends ExerciseType>(
   return rules[type];
 }
 
-const storedItemSchema = z
-  .object({
-    type: exerciseTypeSchema,
-    content: z.unknown(),
+function createItemSchema(type: ExerciseType): z.ZodType<ExerciseItem> {
+  return z.object({
+    type: z.literal(type),
+    content: getExerciseRules(type).contentSchema,
     explanation: z.string(),
     word_id: idSchema.nullable(),
-  })
-  .transform((item): ExerciseItem => ({
-    ...item,
-    content: getExerciseRules(item.type).contentSchema.parse(item.content),
-  }));
+  });
+}
+
+const itemsSchema = z.array(z.union(EXERCISE_TYPES.map(createItemSchema))).min(1);
 
 /** Parses the `items` of a set. Returns undefined if this release cannot read one of them. */
 export function parseItems(json: string): ExerciseItem[] | undefined {
-  try {
-    return z.array(storedItemSchema).min(1).parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
+  return parseJson(json, itemsSchema);
 }
 
 /** An empty `response` means that the learner skipped the item. */
