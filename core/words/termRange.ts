@@ -1,10 +1,8 @@
 import type { LanguageCode } from "@/core/languages";
 import type { TextRange } from "@/core/text/ranges";
-import { getTokens } from "@/core/text/tokens";
+import { findTermRanges } from "@/core/text/termRanges";
 
-import { SavedWordIndex } from "./SavedWordIndex";
-
-const INFLECTED_ENDING = /\p{Script=Hiragana}$/u;
+const INFLECTED_ENDING = /(?<=.)\p{Script=Hiragana}$/u;
 
 /** Finds a term in its example sentence. An inflected Japanese word is found by its stem. */
 export function findTermRange(
@@ -12,10 +10,6 @@ export function findTermRange(
   term: string,
   lang: LanguageCode,
 ): TextRange | undefined {
-  const findRange = (searchTerm: string): TextRange | undefined => {
-    const index = new SavedWordIndex(lang);
-    index.update([{ lang, term: searchTerm, box: 1 }]);
-    return index.findMarks(example, getTokens(example, lang, null)).at(0);
-  };
-  return findRange(term) ?? findRange(term.replace(INFLECTED_ENDING, ""));
+  const stem = term.replace(INFLECTED_ENDING, "");
+  return findTermRanges(example, term, lang).at(0) ?? findTermRanges(example, stem, lang).at(0);
 }
