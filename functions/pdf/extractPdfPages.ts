@@ -9,8 +9,10 @@ import type { PageLayout } from "@/core/pdf/layout/types";
 import { composePages, hasReadableText } from "@/core/pdf/prose/composePages";
 import { NEIGHBOR_PAGE_COUNT } from "@/core/pdf/prose/runningHeaders";
 
-import { openPdfiumDocument, readMetadataTitle } from "./pdfium";
+import { openPdfiumDocument, readMetadataTitle, reopenPdfiumDocument } from "./pdfium";
 import { readGlyphPage } from "./readGlyphPage";
+
+const MAX_CACHED_PAGE_COUNT = 30;
 
 export type PdfDocument = {
   metadataTitle: string;
@@ -22,7 +24,7 @@ export type PdfDocument = {
 /** Rejects with an `AppError` for a file that is not a PDF, damaged, locked or too long. */
 export async function openPdf(bytes: Uint8Array, lang: LanguageCode): Promise<PdfDocument> {
   validatePdfSignature(bytes);
-  const document = await openPdfiumDocument(bytes);
+  let document = await openPdfiumDocument(bytes);
   const pageCount = document.library.FPDF_GetPageCount(document.handle);
   if (pageCount > MAX_PDF_PAGE_COUNT) {
     throw new AppError("pdf_too_many_pages", { page_count: pageCount });
@@ -37,6 +39,7 @@ export async function openPdf(bytes: Uint8Array, lang: LanguageCode): Promise<Pd
         // Parsing is synchronous, and would otherwise hold back a chunk that is being sent.
         await yieldToEventLoop();
         layouts.push(layOutPage(readGlyphPage(document, layouts.length)));
+        if (layouts.length % MAX_CACHED_PAGE_COUNT === 0) document = reopenPdfiumDocument(document);
       }
       return composePages(layouts, lang).slice(0, count);
     },

@@ -11,7 +11,7 @@ import { runRecordTransaction, type RecordTransaction } from "@/functions/sync/r
 import { createEncodedTokens } from "@/functions/text/tokenize";
 
 import { openPdf, type PdfDocument } from "./extractPdfPages";
-import { assembleParts, deleteParts } from "./stagedParts";
+import { consumeUpload } from "./stagedParts";
 import { failPdfImport } from "./unfinishedImports";
 
 /** The reader opens after the first batch. A batch also fits Firestore's 10 MiB for a commit. */
@@ -19,6 +19,7 @@ const BATCH_PAGE_COUNT = 25;
 
 type ProcessPdfInput = ContractInput<typeof processPdfContract>;
 type PdfImport = ProcessPdfInput & { userId: string; pdf: PdfDocument };
+type RecordsListener = (records: CollectionRecord[]) => void;
 type ItemState = Pick<
   NewFields<"libraryItems">,
   "status" | "failure_code" | "page_count" | "file_key"
@@ -70,39 +71,41 @@ async function saveRemainingPages(pdfImport: PdfImport): Promise<void> {
   }
 }
 
-/**
- * Turns an upload into a library item, and passes it to `onItemCreated` with its first pages.
- * A scan becomes a failed item. A file that is refused for any other reason leaves no record.
- */
-export async function processPdf(
-  userId: string,
-  input: ProcessPdfInput,
-  onItemCreated: (records: CollectionRecord[]) => void,
-): Promise<void> {
-  const upload = { userId, itemId: input.item_id };
-  const pdf = await assembleParts(upload, input.byte_count)
-    .finally(() => deleteParts(upload))
-    .then((bytes) => openPdf(bytes, input.lang));
-  const pdfImport = { ...input, userId, pdf };
-
+async function saveItem(pdfImport: PdfImport, onItemCreated: RecordsListener): Promise<void> {
+  const { userId, item_id, pdf } = pdfImport;
   const firstPageTexts = await pdf.extractPages(BATCH_PAGE_COUNT);
-  const isReadable =
-    hasReadableText(firstPageTexts) || hasReadableText(await pdf.extractPages(pdf.pageCount));
-  const hasRemainingPages = isReadable && pdf.pageCount > BATCH_PAGE_COUNT;
+  if (!hasReadableText(firstPageTexts) && !hasReadableText(await pdf.extractPages(pdf.pageCount))) {
+    const records = await runRecordTransaction(userId, (transaction) =>
+      createItem(transaction, pdfImport, { status: "failed", failure_code: "pdf_no_text" }),
+    );
+    onItemCreated(records);
+    return;
+  }
 
+  const hasRemainingPages = pdf.pageCount > BATCH_PAGE_COUNT;
   const records = await runRecordTransaction(userId, async (transaction) => {
-    if (!isReadable) {
-      createItem(transaction, pdfImport, { status: "failed", failure_code: "pdf_no_text" });
-      return;
-    }
     createItem(transaction, pdfImport, {
       status: hasRemainingPages ? "processing" : "ready",
       page_count: pdf.pageCount,
-      file_key: getPdfFileKey(input.item_id),
+      file_key: getPdfFileKey(item_id),
     });
     await createPageBatch(transaction, pdfImport, firstPageTexts, 0);
   });
   onItemCreated(records);
-
   if (hasRemainingPages) await saveRemainingPages(pdfImport);
+}
+
+/**
+ * Turns an upload into a library item, and passes it to `onItemCreated` with its first pages.
+ * A scan becomes a failed item. A file that is refused for any other reason leaves no record.
+ */
+export function processPdf(
+  userId: string,
+  input: ProcessPdfInput,
+  onItemCreated: RecordsListener,
+): Promise<void> {
+  return consumeUpload({ userId, itemId: input.item_id }, input.byte_count, async (bytes) => {
+    const pdf = await openPdf(bytes, input.lang);
+    await saveItem({ ...input, userId, pdf }, onItemCreated);
+  });
 }

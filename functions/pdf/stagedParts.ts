@@ -30,10 +30,16 @@ export async function stagePart(upload: Upload, offset: number, bytes: Buffer): 
   });
 }
 
+export async function deleteParts({ userId, itemId }: Upload): Promise<void> {
+  const { docs } = await getPartsRef(userId).where("item_id", "==", itemId).select().get();
+  // Not one batch: deleted documents count toward Firestore's 10 MiB limit for a transaction.
+  await Promise.all(docs.map((part) => part.ref.delete()));
+}
+
 /** Loads one part at a time, so that the file is in memory only once. */
-export async function assembleParts(upload: Upload, byteCount: number): Promise<Uint8Array> {
+async function assembleParts(upload: Upload, byteCount: number): Promise<Uint8Array<ArrayBuffer>> {
   validatePdfSize(byteCount);
-  const bytes = new Uint8Array(byteCount);
+  const bytes = new Uint8Array(new ArrayBuffer(byteCount, { maxByteLength: byteCount }));
   for (const offset of getPartOffsets(byteCount)) {
     const part: Buffer | undefined = (await getPartRef(upload, offset).get()).get("bytes");
     const expectedLength = Math.min(PDF_PART_BYTE_COUNT, byteCount - offset);
@@ -43,8 +49,17 @@ export async function assembleParts(upload: Upload, byteCount: number): Promise<
   return bytes;
 }
 
-export async function deleteParts({ userId, itemId }: Upload): Promise<void> {
-  const { docs } = await getPartsRef(userId).where("item_id", "==", itemId).select().get();
-  // Not one batch: deleted documents count toward Firestore's 10 MiB limit for a transaction.
-  await Promise.all(docs.map((part) => part.ref.delete()));
+/** Passes the uploaded file to `processFile`. Its parts are deleted, even if some are missing. */
+export async function consumeUpload(
+  upload: Upload,
+  byteCount: number,
+  processFile: (bytes: Uint8Array) => Promise<void>,
+): Promise<void> {
+  const bytes = await assembleParts(upload, byteCount).finally(() => deleteParts(upload));
+  try {
+    await processFile(bytes);
+  } finally {
+    // Left to the garbage collector, the file would still be in memory during the next import.
+    bytes.buffer.resize(0);
+  }
 }

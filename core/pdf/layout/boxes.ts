@@ -18,6 +18,12 @@ export function getHorizontalGap(first: Span, second: Span): number {
   return Math.max(second.left - first.right, first.left - second.right);
 }
 
+export function boxesOverlap(first: Box, second: Box): boolean {
+  return (
+    getHorizontalGap(first, second) <= 0 && first.top <= second.bottom && second.top <= first.bottom
+  );
+}
+
 /** Rotates by 90 degrees counterclockwise around the origin. */
 export function rotateBox({ left, right, top, bottom }: Box): Box {
   return { left: top, right: bottom, top: -right, bottom: -left };

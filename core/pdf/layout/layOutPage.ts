@@ -1,5 +1,5 @@
 import { groupConsecutive } from "../arrays";
-import { getBoundingBox, mirrorBox } from "./boxes";
+import { boxesOverlap, getBoundingBox, mirrorBox } from "./boxes";
 import {
   getGlyphs,
   groupFragments,
@@ -56,7 +56,9 @@ function layOutHorizontalText(glyphs: Glyph[], bounds: Box): Line[] {
   const uprightGlyphs = glyphs.filter((glyph) => hasAngle(glyph, 0));
   const textGlyphs = attachMarks(alignMarkedLetters(uprightGlyphs));
   const style = detectPageStyle(textGlyphs);
-  const fragments = mergeFragments(removeRuby(groupFragments(textGlyphs)));
+  // A cropped page still holds the text that was cut away, such as the other half of a spread.
+  const visibleFragments = groupFragments(textGlyphs).filter((box) => boxesOverlap(box, bounds));
+  const fragments = mergeFragments(removeRuby(visibleFragments));
   return createLines(style.isRightToLeft ? fragments.map(mirrorBox) : fragments, style, (box) => ({
     pageTop: box.top - bounds.top,
     pageBottom: box.bottom - bounds.top,

@@ -110,3 +110,9 @@ describe("rotated text", () => {
     );
   });
 });
+
+test("drops text outside the page", async () => {
+  const croppedRun = { text: "Otra página.", x: 700, y: 200 };
+
+  expect(await extractPage("es", [croppedRun, ...typesetLines(["Hola."])])).toBe("Hola.");
+});
