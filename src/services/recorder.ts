@@ -39,16 +39,21 @@ export function setAudioMode(mode: "recording" | "playback"): Promise<void> {
   return setAudioModeAsync({ allowsRecording: mode === "recording", playsInSilentMode: true });
 }
 
-export async function startRecording(
+export async function startRecorder(
   recorder: AudioRecorder,
   onSample: (measurements: RecordingMeasurements) => void,
 ): Promise<ActiveRecording> {
   await ensureMicrophonePermission();
   await stopSpeech();
   await setAudioMode("recording");
-  // Without options, iOS would overwrite the previous recording's file.
-  await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-  recorder.record();
+  try {
+    // Without options, iOS would overwrite the previous recording's file.
+    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    recorder.record();
+  } catch (error) {
+    await setAudioMode("playback");
+    throw error;
+  }
 
   let measurements: RecordingMeasurements = { durationMs: 0, levels: [] };
   const sampleTimer = setInterval(() => {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { LanguageField } from "@/src/components/languages/LanguageField";
 import { Button } from "@/src/components/ui/Button";
+import { DiscardGuard } from "@/src/components/ui/DiscardGuard";
 import { Footer } from "@/src/components/ui/Footer";
 import { FormTextField } from "@/src/components/ui/FormTextField";
 import { Header } from "@/src/components/ui/Header";
@@ -20,9 +21,8 @@ import { useNewConversationForm } from "./useNewConversationForm";
 
 export function NewConversationScreen({ route }: ScreenProps<"NewConversation">): ReactElement {
   const isOnline = useIsOnline();
-  const { control, setValue, values, suggestedItem, startConversation } = useNewConversationForm(
-    route.params?.itemId,
-  );
+  const { control, setValue, values, suggestedItem, hasTypedTopic, startConversation } =
+    useNewConversationForm(route.params?.itemId);
 
   return (
     <ThemeProvider lang={values.lang}>
@@ -60,6 +60,7 @@ export function NewConversationScreen({ route }: ScreenProps<"NewConversation">)
           <OfflineBanner message="A new conversation needs a connection." />
           <Button label="Start talking" disabled={!isOnline} onPress={startConversation} />
         </Footer>
+        <DiscardGuard hasUnsavedText={hasTypedTopic} />
       </Screen>
     </ThemeProvider>
   );

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 
+import { SUGGESTED_TOPICS } from "@/core/chat/topics";
 import type { LanguageCode } from "@/core/languages";
 import { conversationFieldsSchema, MAX_TOPIC_LENGTH } from "@/core/records/conversation";
 import type { LibraryItem } from "@/core/records/types";
@@ -25,6 +26,8 @@ type NewConversationForm = Pick<UseFormReturn<FormValues>, "control" | "setValue
   values: FormValues;
   /** The conversation is about this item when its title is the topic. */
   suggestedItem: LibraryItem | undefined;
+  /** False for an empty or a suggested topic. */
+  hasTypedTopic: boolean;
   startConversation: () => void;
 };
 
@@ -59,6 +62,7 @@ export function useNewConversationForm(itemId: string | undefined): NewConversat
   });
   const [lang, formality, topic] = useWatch({ control, name: ["lang", "formality", "topic"] });
   const suggestedItem = requestedItem?.lang === lang ? requestedItem : findLatestItem(items, lang);
+  const suggestedTopics = [suggestedItem?.title, ...SUGGESTED_TOPICS.map(({ label }) => label)];
 
   const createConversation = async (values: FormValues): Promise<void> => {
     const isSaved = await write((transaction) => {
@@ -80,6 +84,7 @@ export function useNewConversationForm(itemId: string | undefined): NewConversat
     setValue,
     values: { lang, formality, topic },
     suggestedItem,
+    hasTypedTopic: topic.trim() !== "" && !suggestedTopics.includes(topic),
     startConversation: handleSubmit(createConversation),
   };
 }

@@ -1,10 +1,10 @@
+import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { chatContract, transcribeContract } from "@/core/contracts/tutor";
 import { AppError } from "@/core/errors";
 import type { LanguageCode } from "@/core/languages";
 import { MAX_STORED_TEXT_LENGTH } from "@/core/records/conversation";
 import type { Message } from "@/core/records/types";
 import { truncateText } from "@/core/text/characters";
-import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import type { RecordingContent } from "@/src/services/recordings";
 import type { SyncEngine } from "@/src/services/SyncEngine";
 import type { RecordStore } from "@/src/storage/RecordStore";

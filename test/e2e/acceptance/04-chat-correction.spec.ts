@@ -10,6 +10,7 @@ test("Acceptance 4: Chat correction", async ({ page, learner }) => {
   await getButton(page, "Language: Spanish").click();
   await page.getByRole("radio", { name: "Japanese" }).click();
   await page.getByRole("radio", { name: "Polite" }).click();
+  await page.getByRole("textbox", { name: "Topic" }).fill("Weekend plans");
   await getButton(page, "Start talking").click();
   await expect(getPartnerTexts(page)).toHaveCount(1);
 

@@ -15,17 +15,17 @@ export const ROUND_BUTTON_STYLE = { width: 48, height: 48, borderRadius: 24 };
 /** Hold to talk and slide left to cancel. A screen reader or a keyboard toggles it instead. */
 export function MicrophoneButton({ voiceInput }: { voiceInput: VoiceInput }): ReactElement {
   const { colors } = useTheme();
-  const { mode, start, finish, cancel } = voiceInput;
+  const { mode, startRecording, finishRecording, cancelRecording } = voiceInput;
   const touchStartX = useRef(0);
 
   const handleTouchStart = ({ nativeEvent }: GestureResponderEvent): void => {
     touchStartX.current = nativeEvent.pageX;
     void Haptics.selectionAsync();
-    start("held");
+    startRecording("held");
   };
 
   const handleTouchMove = ({ nativeEvent }: GestureResponderEvent): void => {
-    if (touchStartX.current - nativeEvent.pageX > CANCEL_SLIDE_DISTANCE) cancel();
+    if (touchStartX.current - nativeEvent.pageX > CANCEL_SLIDE_DISTANCE) cancelRecording();
   };
 
   return (
@@ -33,13 +33,15 @@ export function MicrophoneButton({ voiceInput }: { voiceInput: VoiceInput }): Re
       accessible
       role="button"
       aria-label={mode ? "Send recording" : "Record a message"}
-      {...getAssistiveActivationProps(() => (mode ? finish() : start("hands_free")))}
+      {...getAssistiveActivationProps(() =>
+        mode ? finishRecording() : startRecording("hands_free"),
+      )}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleTouchStart}
       onResponderMove={handleTouchMove}
-      onResponderRelease={finish}
-      onResponderTerminate={cancel}
+      onResponderRelease={finishRecording}
+      onResponderTerminate={cancelRecording}
       style={[
         styles.button,
         { backgroundColor: colors.fill },

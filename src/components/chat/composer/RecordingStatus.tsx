@@ -63,7 +63,7 @@ export function RecordingStatus({ voiceInput }: { voiceInput: VoiceInput }): Rea
           label="Cancel"
           aria-label="Cancel recording"
           variant="text"
-          onPress={voiceInput.cancel}
+          onPress={voiceInput.cancelRecording}
         />
       )}
     </View>

@@ -12,7 +12,7 @@ import { useIsAppActive } from "@/src/hooks/useIsAppActive";
 import { useToast } from "@/src/hooks/useToast";
 import {
   RECORDING_OPTIONS,
-  startRecording,
+  startRecorder,
   type ActiveRecording,
   type FinishedRecording,
 } from "@/src/services/recorder";
@@ -35,9 +35,9 @@ export type VoiceInput = {
   /** Undefined while not recording. */
   mode: RecordingMode | undefined;
   measurements: RecordingMeasurements;
-  start: (mode: RecordingMode) => void;
-  finish: () => void;
-  cancel: () => void;
+  startRecording: (mode: RecordingMode) => void;
+  finishRecording: () => void;
+  cancelRecording: () => void;
 };
 
 type VoiceInputOptions = {
@@ -52,49 +52,58 @@ export function useVoiceInput({ onRecorded, onStartFailed }: VoiceInputOptions):
   const [measurements, setMeasurements] = useState(NO_MEASUREMENTS);
   // A promise, because the button can be released before the recorder has started.
   const activeRecording = useRef<Promise<ActiveRecording> | null>(null);
-  const lastStop = useRef<Promise<void>>(Promise.resolve());
+  const lastStop = useRef<Promise<FinishedRecording | undefined>>(Promise.resolve(undefined));
 
-  const stopRecording = (onStopped: (recording: FinishedRecording) => void): void => {
-    if (!activeRecording.current) return;
-    lastStop.current = activeRecording.current
-      .then((recording) => recording.stop())
-      .then(onStopped, () => showToast(RECORDER_FAILURE_MESSAGE));
+  /** Resolves to undefined if the recorder failed to start or to stop. */
+  const stopRecorder = (
+    starting: Promise<ActiveRecording>,
+  ): Promise<FinishedRecording | undefined> => {
     activeRecording.current = null;
     setMode(undefined);
+    lastStop.current = starting.then((recording) => recording.stop()).catch(() => undefined);
+    return lastStop.current;
   };
 
-  const cancel = (): void => stopRecording(({ uri }) => deleteTemporaryFile(uri));
+  const cancelRecording = async (): Promise<void> => {
+    if (!activeRecording.current) return;
+    const recording = await stopRecorder(activeRecording.current);
+    if (recording) deleteTemporaryFile(recording.uri);
+  };
 
-  const finish = (): void =>
-    stopRecording((recording) => {
-      const defect = findRecordingDefect(recording);
-      if (!defect) return onRecorded(recording);
-      deleteTemporaryFile(recording.uri);
-      showToast(DEFECT_MESSAGES[defect]);
-    });
+  const finishRecording = async (): Promise<void> => {
+    if (!activeRecording.current) return;
+    const recording = await stopRecorder(activeRecording.current);
+    if (!recording) return showToast(RECORDER_FAILURE_MESSAGE);
+
+    const defect = findRecordingDefect(recording);
+    if (!defect) return onRecorded(recording);
+    deleteTemporaryFile(recording.uri);
+    showToast(DEFECT_MESSAGES[defect]);
+  };
 
   const handleSample = (sample: RecordingMeasurements): void => {
     setMeasurements(sample);
-    if (sample.durationMs >= AUTO_STOP_DURATION_MS) finish();
+    if (sample.durationMs >= AUTO_STOP_DURATION_MS) void finishRecording();
   };
 
-  const start = (newMode: RecordingMode): void => {
+  const startRecording = (newMode: RecordingMode): void => {
     if (activeRecording.current) return;
     setMode(newMode);
     setMeasurements(NO_MEASUREMENTS);
     // Android throws if the recorder is prepared before the previous recording has stopped.
-    activeRecording.current = lastStop.current.then(() => startRecording(recorder, handleSample));
+    activeRecording.current = lastStop.current.then(() => startRecorder(recorder, handleSample));
     activeRecording.current.catch(() => {
-      cancel();
+      void cancelRecording();
+      showToast(RECORDER_FAILURE_MESSAGE);
       onStartFailed();
     });
   };
 
   const isScreenFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const cancelOnLeave = useEffectEvent(cancel);
+  const cancelOnLeave = useEffectEvent(cancelRecording);
   // A layout effect, so that its cleanup precedes the release of `recorder` on unmount.
-  useLayoutEffect(() => () => cancelOnLeave(), [isScreenFocused, isAppActive]);
+  useLayoutEffect(() => () => void cancelOnLeave(), [isScreenFocused, isAppActive]);
 
-  return { mode, measurements, start, finish, cancel };
+  return { mode, measurements, startRecording, finishRecording, cancelRecording };
 }

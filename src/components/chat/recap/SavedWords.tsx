@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 
 import type { Word } from "@/core/records/types";
 import { Button } from "@/src/components/ui/Button";
-import { ListRow } from "@/src/components/ui/ListRow";
-import { Petals } from "@/src/components/ui/Petals";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Text } from "@/src/components/ui/Text";
+import { WordRow } from "@/src/components/words/WordRow";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 
 type SavedWordsProps = { conversationId: string; words: Word[] };
@@ -19,14 +18,7 @@ export function SavedWords({ conversationId, words }: SavedWordsProps): ReactEle
     <>
       <RowGroup>
         {words.map((word) => (
-          <ListRow
-            key={word.id}
-            title={word.term}
-            titleLang={word.lang}
-            subtitle={word.translation}
-            trailing={<Petals filledCount={word.box} size={28} />}
-            onPress={() => navigation.navigate("WordDetail", { wordId: word.id })}
-          />
+          <WordRow key={word.id} word={word} />
         ))}
       </RowGroup>
       <Button

@@ -57,5 +57,5 @@ export function Thread({ conversation, messages, bottomInset }: ThreadProps): Re
 
 const styles = StyleSheet.create({
   content: { padding: 14 },
-  opening: { gap: 4 },
+  opening: { gap: 8 },
 });
