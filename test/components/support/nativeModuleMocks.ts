@@ -26,7 +26,10 @@ jest.mock("react-native-webview", () => ({
 }));
 jest.mock("@/src/components/reader/dom/DomPage", () => "DomPage");
 
-jest.mock("expo-network", () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: (count) => jest.requireActual("node:crypto").randomBytes(count),
 }));
