@@ -17,7 +17,8 @@ export function useKeyboardShortcuts(shortcuts: KeyboardShortcuts): void {
     const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
     if (!shortcut || hasModifier || !navigation.isFocused() || isHandledByTarget(event)) return;
     event.preventDefault();
-    shortcut();
+    // Auto-repeat would otherwise answer one review card after another.
+    if (!event.repeat) shortcut();
   });
 
   useEffect(() => {

@@ -7,13 +7,16 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { getKeyboardActivationProps } from "./keyboardActivation";
+
 export type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A `Pressable` with the button role and pressed feedback. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ role = "button", style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...getKeyboardActivationProps(role)}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
