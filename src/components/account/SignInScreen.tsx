@@ -1,7 +1,6 @@
 import { signInWithEmailAndPassword } from "firebase/auth";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { emailSchema, passwordSignInSchema } from "@/core/account/credentials";
 import { Button } from "@/src/components/ui/Button";
@@ -20,7 +19,6 @@ import { Wordmark } from "./Wordmark";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { auth } = useServices();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { form, submit, isSubmitting, formError } = useAuthForm(
     passwordSignInSchema,
     { email: "", password: "" },
@@ -43,8 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     <Screen background="card">
       <HeaderBar />
       <ScrollContent contentContainerStyle={styles.content}>
-        {/* On a small phone, the fields fit above the keyboard only without the wordmark. */}
-        {!isKeyboardVisible && <Wordmark caption="Talk, read and watch in a new language." />}
+        <Wordmark caption="Talk, read and watch in a new language." />
         <OfflineBanner message="Signing in needs a connection." />
         <EmailField
           control={form.control}

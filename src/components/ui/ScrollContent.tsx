@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
@@ -11,9 +11,12 @@ const FOCUSED_FIELD_CLEARANCE = 124;
 /** The scrolling body of a screen, with its margins. It keeps the focused field in view. */
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      // `Screen` has already made room for the keyboard, so this cancels the scroll view's own inset.
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[
