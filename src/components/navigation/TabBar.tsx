@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
@@ -15,6 +15,9 @@ const TAB_ICONS: Record<string, IconName> = {
   Words: "layer-group",
   Practice: "dumbbell",
 };
+
+/** iOS has no trait for a tab, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

@@ -13,7 +13,7 @@ type ModalOverlayProps = PropsWithChildren<{
   label: string;
   justifyContent: ViewStyle["justifyContent"];
   hasScrim?: boolean;
-  /** Called for a press outside the content, Android's back button and Escape. */
+  /** Called for a press outside the content, Android's back button, Escape and VoiceOver's scrub. */
   onClose: () => void;
 }>;
 
@@ -44,7 +44,9 @@ export function ModalOverlay({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.passThrough]}>
-          <Column style={{ justifyContent, paddingTop: top + 24 }}>{children}</Column>
+          <Column onAccessibilityEscape={onClose} style={{ justifyContent, paddingTop: top + 24 }}>
+            {children}
+          </Column>
         </KeyboardAvoidingView>
         <ToastOutlet />
       </GestureHandlerRootView>

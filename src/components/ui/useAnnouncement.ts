@@ -1,9 +1,12 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-/** Announces each new `message` on iOS, which ignores the `aria-live` that other platforms use. */
+/**
+ * Announces each new `message` on a phone. `aria-live` serves only the web: iOS has no live regions,
+ * and on Android `Text` ignores the prop while a flattened `View` loses its children.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
