@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { NATIVE_LANGUAGES } from "@/core/nativeLanguages";
+import { toSearchKey } from "@/core/text/searchKey";
 import { RadioRow } from "@/src/components/ui/RadioRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Text } from "@/src/components/ui/Text";
@@ -12,7 +13,7 @@ const CODES_BY_NAME = Object.keys(NATIVE_LANGUAGES).sort((a, b) =>
 
 function matchesQuery(code: string, query: string): boolean {
   const { name, ownName } = NATIVE_LANGUAGES[code];
-  return `${name} ${ownName}`.toLowerCase().includes(query.trim().toLowerCase());
+  return toSearchKey(`${name} ${ownName}`).includes(toSearchKey(query.trim()));
 }
 
 type NativeLanguageListProps = { selectedCode: string; onSelect: (code: string) => void };
