@@ -9,7 +9,7 @@ import { useSignedInUserId } from "@/src/hooks/useSignedInUserId";
 import { FONT_ASSETS } from "@/src/theme/typography";
 
 import { QueryProvider } from "./QueryProvider";
-import { SIGNED_OUT_ROUTES } from "./routes/accountRoutes";
+import { SIGNED_OUT_ROUTES } from "./routes";
 import { SessionProvider } from "./SessionProvider";
 import { SignedInApp } from "./SignedInApp";
 import { StackNavigator } from "./StackNavigator";

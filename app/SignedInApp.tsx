@@ -12,7 +12,7 @@ import { useStoreSelector } from "@/src/hooks/useRecords";
 import { useSyncStatus } from "@/src/hooks/useSession";
 import { ThemeProvider } from "@/src/theme/ThemeProvider";
 
-import { SIGNED_IN_ROUTES } from "./routes/signedInRoutes";
+import { SIGNED_IN_ROUTES } from "./routes";
 import { StackNavigator } from "./StackNavigator";
 
 export function SignedInApp({ initialUrl }: { initialUrl: string | null }): ReactElement {

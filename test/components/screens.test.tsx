@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { SIGNED_OUT_ROUTES } from "@/app/routes/accountRoutes";
-import { SIGNED_IN_ROUTES } from "@/app/routes/signedInRoutes";
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "@/app/routes";
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from "@/test/fixtures/screens";
 
 import { renderApp, renderSignedOutApp } from "./support/renderApp";
