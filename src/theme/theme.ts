@@ -18,7 +18,7 @@ export type ThemeOptions = {
 };
 
 export type Colors = BaseColors &
-  Record<"fill" | "onFill" | "tint" | "ink" | "graphic" | "scrim", string>;
+  Record<"fill" | "onFill" | "lineOnFill" | "tint" | "ink" | "graphic" | "scrim", string>;
 export type ColorName = keyof Colors;
 
 export type Theme = ThemeOptions & { isDark: boolean; colors: Colors };
@@ -37,6 +37,7 @@ export function createTheme(options: ThemeOptions): Theme {
       ...(readerTheme ? READER_COLORS[readerTheme] : systemColors),
       fill: accent.fill,
       onFill: "#ffffff",
+      lineOnFill: "rgba(255, 255, 255, 0.3)",
       tint: isDark ? accent.tintDark : lightTint,
       ink: isDark ? accent.inkDark : accent.ink,
       // For bars, petals and outlines, where `fill` lacks contrast against a dark surface.

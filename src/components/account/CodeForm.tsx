@@ -3,9 +3,9 @@ import { z } from "zod";
 
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema } from "@/core/account/credentials";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 
 import { CodeField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { useAuthForm } from "./useAuthForm";
 
@@ -30,7 +30,7 @@ export function CodeForm({ email, submitLabel, onSubmit }: CodeFormProps): React
   return (
     <>
       <CodeField control={form.control} name="code" onSubmitEditing={submit} />
-      <FormError error={formError} />
+      <ErrorBanner error={formError} />
       <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
       <ResendCodeButton email={email} />
     </>

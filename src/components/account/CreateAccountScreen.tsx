@@ -4,12 +4,12 @@ import { z } from "zod";
 
 import { emailSchema, newPasswordSchema } from "@/core/account/credentials";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { useServices } from "@/src/hooks/useServices";
 import type { ScreenProps } from "@/src/navigation/routes";
 
 import { AuthStep } from "./AuthStep";
 import { EmailField, PasswordField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { useAuthForm } from "./useAuthForm";
 
 const formSchema = z.object({ email: emailSchema, password: newPasswordSchema });
@@ -34,7 +34,7 @@ export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">): Re
         onSubmitEditing={() => form.setFocus("password")}
       />
       <PasswordField control={form.control} name="password" isNew onSubmitEditing={submit} />
-      <FormError error={formError} />
+      <ErrorBanner error={formError} />
       <Button label="Create account" isLoading={isSubmitting} onPress={submit} />
     </AuthStep>
   );

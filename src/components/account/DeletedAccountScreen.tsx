@@ -1,10 +1,8 @@
 import { useEffect, type ReactElement } from "react";
 
-import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
+import { StartupErrorScreen } from "@/src/components/startup/StartupErrorScreen";
 import { StartupScreen } from "@/src/components/startup/StartupScreen";
 import { Button } from "@/src/components/ui/Button";
-import { EmptyState } from "@/src/components/ui/EmptyState";
-import { Screen } from "@/src/components/ui/Screen";
 import { useToast } from "@/src/hooks/useToast";
 
 import { useAccountDeletion } from "./useAccountDeletion";
@@ -20,19 +18,12 @@ export function DeletedAccountScreen(): ReactElement {
 
   if (!error) return <StartupScreen message="Deleting your account…" />;
   return (
-    <Screen>
-      <EmptyState
-        icon="exclamation-triangle"
-        title="Your account isn't fully deleted yet"
-        message={getErrorMessage(error)}
-      >
-        <Button label="Try again" onPress={() => deleteAccount()} />
-        <Button
-          label="Sign out"
-          variant="text"
-          onPress={() => signOutAndClear().catch(showError)}
-        />
-      </EmptyState>
-    </Screen>
+    <StartupErrorScreen
+      title="Your account isn't fully deleted yet"
+      error={error}
+      onRetry={() => deleteAccount()}
+    >
+      <Button label="Sign out" variant="text" onPress={() => signOutAndClear().catch(showError)} />
+    </StartupErrorScreen>
   );
 }

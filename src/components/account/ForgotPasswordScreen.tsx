@@ -2,12 +2,12 @@ import { useState, type ReactElement } from "react";
 
 import { requestSignInCodeContract } from "@/core/contracts/account";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { useServices } from "@/src/hooks/useServices";
 import type { ScreenProps } from "@/src/navigation/routes";
 
 import { AuthStep } from "./AuthStep";
 import { EmailField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { ResetPasswordStep } from "./ResetPasswordStep";
 import { useAuthForm } from "./useAuthForm";
 
@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<"ForgotPassword">): 
       description="We'll email you a code, and then you choose a new password."
     >
       <EmailField control={form.control} name="email" onSubmitEditing={submit} />
-      <FormError error={formError} />
+      <ErrorBanner error={formError} />
       <Button label="Send code" isLoading={isSubmitting} onPress={submit} />
     </AuthStep>
   );

@@ -6,12 +6,12 @@ import { z } from "zod";
 import { decodeAuthError } from "@/core/account/authErrors";
 import { newPasswordSchema } from "@/core/account/credentials";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { useServices } from "@/src/hooks/useServices";
 import { useToast } from "@/src/hooks/useToast";
 
 import { AuthStep } from "./AuthStep";
 import { PasswordField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { useAuthForm } from "./useAuthForm";
 
 const formSchema = z.object({ password: newPasswordSchema });
@@ -49,7 +49,7 @@ export function NewPasswordStep({ token }: { token: string }): ReactElement {
         isNew
         onSubmitEditing={submit}
       />
-      <FormError error={formError ?? signInError} />
+      <ErrorBanner error={formError ?? signInError} />
       <Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
       <Button
         label="Continue without a password"

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { useToast } from "@/src/hooks/useToast";
 
-import { FormError } from "./FormError";
 import { useCodeRequest } from "./useCodeRequest";
 
 export function ResendCodeButton({ email }: { email: string }): ReactElement {
@@ -17,7 +17,7 @@ export function ResendCodeButton({ email }: { email: string }): ReactElement {
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate(email)}
       />
-      <FormError error={codeRequest.error} />
+      <ErrorBanner error={codeRequest.error} />
     </>
   );
 }

@@ -5,12 +5,12 @@ import { z } from "zod";
 import { codeSchema, newPasswordSchema } from "@/core/account/credentials";
 import { signInWithCodeContract } from "@/core/contracts/account";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { useServices } from "@/src/hooks/useServices";
 
 import { AuthStep } from "./AuthStep";
 import { describeSentCode } from "./CodeForm";
 import { CodeField, PasswordField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { useAuthForm } from "./useAuthForm";
 
@@ -42,7 +42,7 @@ export function ResetPasswordStep({ email }: { email: string }): ReactElement {
         isNew
         onSubmitEditing={submit}
       />
-      <FormError error={formError} />
+      <ErrorBanner error={formError} />
       <Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
       <ResendCodeButton email={email} />
     </AuthStep>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { emailSchema, passwordSignInSchema } from "@/core/account/credentials";
 import { Button } from "@/src/components/ui/Button";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { HeaderBar } from "@/src/components/ui/HeaderBar";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { Screen } from "@/src/components/ui/Screen";
@@ -12,7 +13,6 @@ import { useServices } from "@/src/hooks/useServices";
 import type { ScreenProps } from "@/src/navigation/routes";
 
 import { EmailField, PasswordField } from "./CredentialFields";
-import { FormError } from "./FormError";
 import { useAuthForm } from "./useAuthForm";
 import { useCodeRequest } from "./useCodeRequest";
 import { Wordmark } from "./Wordmark";
@@ -50,7 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
           onSubmitEditing={() => form.setFocus("password")}
         />
         <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
-        <FormError error={formError ?? codeRequest.error} />
+        <ErrorBanner error={formError ?? codeRequest.error} />
         <Button label="Sign in" isLoading={isSubmitting} onPress={submit} style={styles.submit} />
         <Button
           label="Email me a code"

@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -11,6 +10,7 @@ import {
   recordExerciseAnswer,
   type GradedResponse,
 } from "@/src/services/exerciseProgress";
+import { playAnswerHaptic } from "@/src/services/haptics";
 
 /** `knownWord` is the item's word after the answer counted as Knew. */
 export type Feedback = GradedResponse & { knownWord: Word | undefined };
@@ -33,8 +33,7 @@ export function useActiveAttempt(set: ExerciseSet, items: ExerciseItem[]): Activ
   const submittedIndex = useRef<number>(undefined);
 
   const showFeedback = (nextFeedback: Feedback): void => {
-    const { Success, Warning } = NotificationFeedbackType;
-    void notificationAsync(nextFeedback.verdict === "incorrect" ? Warning : Success);
+    playAnswerHaptic(nextFeedback.verdict !== "incorrect");
     Keyboard.dismiss();
     setFeedback(nextFeedback);
   };

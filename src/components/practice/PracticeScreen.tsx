@@ -4,9 +4,8 @@ import type { ReactElement } from "react";
 import { countWordsByBox } from "@/core/scheduling/boxStatistics";
 import { countDueWordsByDay } from "@/core/scheduling/dueWords";
 import { DueWordsCard } from "@/src/components/review/DueWordsCard";
-import { Icon } from "@/src/components/ui/Icon";
 import { IconBadge } from "@/src/components/ui/IconBadge";
-import { ListRow } from "@/src/components/ui/ListRow";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { Petals } from "@/src/components/ui/Petals";
 import { RowGroup } from "@/src/components/ui/RowGroup";
@@ -68,12 +67,11 @@ export function PracticeScreen(): ReactElement {
         <DueWordsCard />
         <RowGroup>
           {LINKS.map(({ routeName, icon, title, subtitle }) => (
-            <ListRow
+            <NavigationRow
               key={routeName}
               title={title}
               subtitle={subtitle}
               leading={<IconBadge icon={icon} />}
-              trailing={<Icon name="chevron-right" size={14} color="muted" />}
               onPress={() => navigation.navigate(routeName)}
             />
           ))}

@@ -1,10 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useRef, useState } from "react";
 
 import type { Word } from "@/core/records/types";
 import { getReviewState } from "@/core/scheduling/leitner";
 import { useSession } from "@/src/hooks/useSession";
 import { useWrite } from "@/src/hooks/useWrite";
+import { playAnswerHaptic } from "@/src/services/haptics";
 import { recordWordReview } from "@/src/services/studyProgress";
 import type { StoreTransaction } from "@/src/storage/StoreTransaction";
 
@@ -39,9 +39,7 @@ export function useReviewRound(words: Word[]): ReviewRoundState {
 
   const submitAnswer = async (knew: boolean): Promise<void> => {
     if (!currentWord) return;
-    void notificationAsync(
-      knew ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
-    );
+    playAnswerHaptic(knew);
     await saveAnswers([...answers, { word: currentWord, knew }], (transaction) =>
       recordWordReview(store, transaction, currentWord.id, knew),
     );

@@ -6,14 +6,13 @@ import { Wordmark } from "@/src/components/account/Wordmark";
 import { Header } from "@/src/components/ui/Header";
 import { IconBadge } from "@/src/components/ui/IconBadge";
 import { ListRow } from "@/src/components/ui/ListRow";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { Text } from "@/src/components/ui/Text";
 import type { ScreenProps } from "@/src/navigation/routes";
-
-import { SettingRow } from "./SettingRow";
 
 const AI_DISCLOSURES = [
   {
@@ -54,7 +53,7 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
           ))}
         </RowGroup>
         <RowGroup>
-          <SettingRow
+          <NavigationRow
             title="Licences"
             subtitle="The open-source work in Verbena"
             onPress={() => navigation.navigate("Licences")}

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { z } from "zod";
 
-import { FormError } from "@/src/components/account/FormError";
 import { useAccountDeletion } from "@/src/components/account/useAccountDeletion";
 import { useAuthForm } from "@/src/components/account/useAuthForm";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { FormTextField } from "@/src/components/ui/FormTextField";
 import { ListRow } from "@/src/components/ui/ListRow";
 
@@ -52,7 +52,7 @@ function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactEleme
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormError error={formError} />
+      <ErrorBanner error={formError} />
     </ConfirmDialog>
   );
 }

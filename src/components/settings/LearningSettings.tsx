@@ -8,11 +8,11 @@ import { FormalityList } from "@/src/components/conversations/FormalityList";
 import { LanguageGrid } from "@/src/components/languages/LanguageGrid";
 import { LevelList } from "@/src/components/languages/LevelList";
 import { NativeLanguageList } from "@/src/components/languages/NativeLanguageList";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { useProfile } from "@/src/hooks/useRecords";
 
-import { SettingRow } from "./SettingRow";
 import { useProfileUpdate, type ProfileFields } from "./useProfileUpdate";
 
 export function LearningSettings(): ReactElement {
@@ -76,7 +76,7 @@ export function LearningSettings(): ReactElement {
     <>
       <RowGroup>
         {settings.map(({ title, subtitle, value }) => (
-          <SettingRow
+          <NavigationRow
             key={title}
             title={title}
             subtitle={subtitle}

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
 import { PLAN_IDS, PLAN_NAMES } from "@/core/plans";
-import { FormError } from "@/src/components/account/FormError";
 import { Banner } from "@/src/components/ui/Banner";
 import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { Header } from "@/src/components/ui/Header";
 import { LoadingState } from "@/src/components/ui/LoadingState";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
@@ -59,7 +59,7 @@ function PlanOptions({ subscriptions }: { subscriptions: Subscriptions }): React
         <PlanCard key={planId} planId={planId} isCurrent={planId === plan.data} />
       ))}
 
-      <FormError error={storeAction.error ?? plan.error} />
+      <ErrorBanner error={storeAction.error ?? plan.error} />
       {storeAction.data?.state === "active" && (
         <Banner tone="success" message={`${PLAN_NAMES[storeAction.data.planId]} is active.`} />
       )}

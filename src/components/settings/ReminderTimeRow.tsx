@@ -7,10 +7,9 @@ import { Platform } from "react-native";
 
 import { parseReminderTime } from "@/core/account/reminderTime";
 import { ListRow } from "@/src/components/ui/ListRow";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { useNow } from "@/src/hooks/useNow";
 import { useTheme } from "@/src/theme/ThemeProvider";
-
-import { SettingRow } from "./SettingRow";
 
 export type ReminderTimeRowProps = {
   /** Local time as HH:mm. */
@@ -27,7 +26,7 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
 
   if (Platform.OS === "android") {
     return (
-      <SettingRow
+      <NavigationRow
         title="Time"
         value={format(value, is24Hour ? "H:mm" : "h:mm a")}
         onPress={() => DateTimePickerAndroid.open({ mode: "time", is24Hour, value, onValueChange })}

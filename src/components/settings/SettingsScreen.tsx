@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Header } from "@/src/components/ui/Header";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
@@ -14,7 +15,6 @@ import { EmailRow } from "./EmailRow";
 import { LearningSettings } from "./LearningSettings";
 import { PlanRow } from "./PlanRow";
 import { ReminderSettings } from "./ReminderSettings";
-import { SettingRow } from "./SettingRow";
 import { SignOutRow } from "./SignOutRow";
 import { SpeechRateRow } from "./SpeechRateRow";
 import { SyncRow } from "./SyncRow";
@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
 
         <SectionTitle>Speech</SectionTitle>
         <RowGroup>
-          <SettingRow
+          <NavigationRow
             title="Voices"
             subtitle="Who reads each language aloud"
             onPress={() => navigation.navigate("Voices")}
@@ -46,7 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
           <EmailRow />
           <SyncRow />
           {subscriptions && <PlanRow subscriptions={subscriptions} />}
-          <SettingRow
+          <NavigationRow
             title="About"
             subtitle="Version, privacy and licences"
             onPress={() => navigation.navigate("About")}

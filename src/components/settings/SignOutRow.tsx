@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { formatCount } from "@/core/text/format";
-import { FormError } from "@/src/components/account/FormError";
 import { useSignOutAndClear } from "@/src/components/account/useSignOutAndClear";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { useSession, type Session } from "@/src/hooks/useSession";
 
@@ -68,7 +68,7 @@ function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElement {
         if (!signOut.isPending) onCancel();
       }}
     >
-      <FormError error={signOut.error} />
+      <ErrorBanner error={signOut.error} />
     </ConfirmDialog>
   );
 }

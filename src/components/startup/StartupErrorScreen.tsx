@@ -5,20 +5,21 @@ import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen } from "@/src/components/ui/Screen";
 
-type StartupErrorScreenProps = PropsWithChildren<{ error: unknown; onRetry: () => void }>;
+type StartupErrorScreenProps = PropsWithChildren<{
+  title?: string;
+  error: unknown;
+  onRetry: () => void;
+}>;
 
 export function StartupErrorScreen({
+  title = "That didn't load",
   error,
   onRetry,
   children,
 }: StartupErrorScreenProps): ReactElement {
   return (
     <Screen>
-      <EmptyState
-        icon="exclamation-triangle"
-        title="That didn't load"
-        message={getErrorMessage(error)}
-      >
+      <EmptyState icon="exclamation-triangle" title={title} message={getErrorMessage(error)}>
         <Button label="Try again" onPress={onRetry} />
         {children}
       </EmptyState>

@@ -5,8 +5,6 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { useTheme } from "@/src/theme/ThemeProvider";
 
-const TRACK_COLOR_ON_FILL = "rgba(255, 255, 255, 0.3)";
-
 type ProgressBarProps = {
   /** From 0 to 1. */
   progress: number;
@@ -44,7 +42,7 @@ export function ProgressBar({
         width={null}
         borderWidth={0}
         color={isOnFill ? colors.onFill : colors.graphic}
-        unfilledColor={isOnFill ? TRACK_COLOR_ON_FILL : colors.line}
+        unfilledColor={isOnFill ? colors.lineOnFill : colors.line}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import { getErrorCode } from "@/core/errors";
 import { MIN_SOURCE_CHARACTER_COUNT, MIN_SOURCE_WORD_COUNT } from "@/core/exercises/sourceLimits";
 import { Banner } from "@/src/components/ui/Banner";
+import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { Text } from "@/src/components/ui/Text";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 
@@ -12,8 +13,7 @@ type GenerationErrorProps = { error: Error; source: ExerciseSource; onDismiss: (
 
 export function GenerationError({ error, source, onDismiss }: GenerationErrorProps): ReactElement {
   const navigation = useAppNavigation();
-  const message = getErrorMessage(error);
-  if (getErrorCode(error) !== "source_too_small") return <Banner tone="error" message={message} />;
+  if (getErrorCode(error) !== "source_too_small") return <ErrorBanner error={error} />;
 
   const isWordsSource = source.kind === "words";
   const openAddWord = (): void => {
@@ -25,7 +25,7 @@ export function GenerationError({ error, source, onDismiss }: GenerationErrorPro
     <>
       <Banner
         tone="warning"
-        message={message}
+        message={getErrorMessage(error)}
         action={isWordsSource ? { label: "Add a word", onPress: openAddWord } : undefined}
       />
       <Text variant="caption" color="muted" isCentered>

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Icon } from "@/src/components/ui/Icon";
-import { ListRow, type ListRowProps } from "@/src/components/ui/ListRow";
-import { Text } from "@/src/components/ui/Text";
+import { Icon } from "./Icon";
+import { ListRow, type ListRowProps } from "./ListRow";
+import { Text } from "./Text";
 
-type SettingRowProps = Pick<ListRowProps, "title" | "subtitle" | "onPress"> & { value?: string };
+type NavigationRowProps = Omit<ListRowProps, "trailing"> & { value?: string };
 
-/** A row that shows a setting's value and opens its picker or screen. */
-export function SettingRow({ value, ...props }: SettingRowProps): ReactElement {
+/** A row that opens a screen or a picker. `value` is the current choice. */
+export function NavigationRow({ value, ...props }: NavigationRowProps): ReactElement {
   const trailing = (
     <>
       {value ? (

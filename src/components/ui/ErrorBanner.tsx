@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
-import { Banner } from "@/src/components/ui/Banner";
 
-export function FormError({ error }: { error: Error | null }): ReactElement | null {
+import { Banner } from "./Banner";
+
+export function ErrorBanner({ error }: { error: Error | null }): ReactElement | null {
   return error && <Banner tone="error" message={getErrorMessage(error)} />;
 }
