@@ -24,3 +24,15 @@ export function advanceStreak(state: StreakState, now: number): StreakState | un
     last_active: formatISO(now, { representation: "date" }),
   };
 }
+
+/** Joins two devices' streaks if they overlap or adjoin, and otherwise keeps the more recent one. */
+export function mergeStreaks(first: StreakState, second: StreakState): StreakState {
+  const [earlier, later] =
+    (first.last_active ?? "") <= (second.last_active ?? "") ? [first, second] : [second, first];
+  const { streak, last_active } = later;
+  if (last_active === null) return { streak, last_active };
+
+  const dayCount = countDaysSinceActive(earlier, parseISO(last_active).getTime());
+  const isUnbroken = dayCount <= streak;
+  return { streak: isUnbroken ? Math.max(streak, earlier.streak + dayCount) : streak, last_active };
+}

@@ -1,5 +1,6 @@
 import { getForeignKeyFields } from "@/core/records/collections";
-import type { StoredRecord } from "@/core/records/types";
+import type { Profile, StoredRecord } from "@/core/records/types";
+import { mergeStreaks } from "@/core/scheduling/streak";
 
 import type { Change } from "./changes";
 
@@ -34,6 +35,11 @@ function updateFields(record: StoredRecord, change: Change): StoredRecord {
       updatedRecord[name] = value;
       updatedRecord.field_times[name] = change.time;
     }
+  }
+  // A device that has missed days of study elsewhere would otherwise overwrite the streak with 1.
+  if (change.collection === "profiles" && "last_active" in change.fields) {
+    const profile = record as Profile;
+    return { ...updatedRecord, ...mergeStreaks(profile, { ...profile, ...change.fields }) };
   }
   return updatedRecord;
 }

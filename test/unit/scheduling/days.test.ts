@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from "vitest";
 
 import { countDueWordsByDay, getDueWords } from "@/core/scheduling/dueWords";
-import { advanceStreak, getCurrentStreak } from "@/core/scheduling/streak";
+import { advanceStreak, getCurrentStreak, mergeStreaks } from "@/core/scheduling/streak";
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -34,6 +34,20 @@ test("travelling west into the previous date keeps the streak", () => {
   expect(
     advanceStreak({ streak: 5, last_active: "2027-06-10" }, Date.parse("2027-06-09T18:00")),
   ).toBeUndefined();
+});
+
+test.each([
+  ["on the next day", [1, "2027-07-01"], [31, "2027-07-01"]],
+  ["on its last day", [1, "2027-06-30"], [30, "2027-06-30"]],
+  ["inside it", [2, "2027-06-12"], [30, "2027-06-30"]],
+  ["just before it", [3, "2027-05-31"], [33, "2027-06-30"]],
+  ["after a missed day", [1, "2027-07-02"], [1, "2027-07-02"]],
+  ["that never began", [0, null], [30, "2027-06-30"]],
+])("a streak of all June merges with one %s, in either order", (_description, ...rows) => {
+  const june = { streak: 30, last_active: "2027-06-30" };
+  const [other, expected] = rows.map(([streak, last_active]) => ({ streak, last_active }));
+
+  expect([mergeStreaks(june, other), mergeStreaks(other, june)]).toEqual([expected, expected]);
 });
 
 test("after a move from Berlin to Tokyo, due today ends at Tokyo's midnight", () => {
