@@ -1,15 +1,18 @@
 import type { VIDEO_ERROR_CODES } from "@/core/contracts/video";
 import { languageCodeSchema, LANGUAGES } from "@/core/languages";
+import { VIDEO_SITE_NAMES } from "@/core/video/links/VideoLink";
 
 import type { ErrorMessages } from "./ErrorMessages";
 
+const SITE_NAMES = Object.values(VIDEO_SITE_NAMES);
+
 export const VIDEO_ERROR_MESSAGES: ErrorMessages<typeof VIDEO_ERROR_CODES> = {
-  video_link_invalid: "Paste the link of a YouTube or PeerTube video.",
+  video_link_invalid: `Paste the link of a ${SITE_NAMES.join(" or ")} video.`,
   video_link_incomplete:
     "This link doesn't lead to a video. Open the video and copy its whole link.",
   video_link_playlist: "That's a playlist. Open one of its videos and use that video's link.",
   video_link_channel: "That's a channel. Open one of its videos and use that video's link.",
-  video_link_unsupported: "That site isn't supported. Links to YouTube and PeerTube videos work.",
+  video_link_unsupported: `That site isn't supported. Links to ${SITE_NAMES.join(" and ")} videos work.`,
   video_no_captions: "No captions for this video",
   video_other_languages: ({ lang }) =>
     `This video has captions, but not in ${LANGUAGES[languageCodeSchema.parse(lang)].name}.`,

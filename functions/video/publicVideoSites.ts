@@ -1,12 +1,14 @@
+import type { VideoSiteId } from "@/core/video/links/VideoLink";
+
 import { createGuardedFetcher } from "./guardedFetcher";
 import { createPeerTubeSite } from "./sites/peerTubeSite";
 import { createYouTubeSite, getYouTubeProxyUrl } from "./sites/youTubeSite";
 import type { VideoSite } from "./VideoSite";
 
-/** A new site is one entry here, plus its link parser in `core/video/links`. */
 export function createPublicVideoSites(): VideoSite[] {
-  return [
-    createYouTubeSite(createGuardedFetcher({ getProxyUrl: getYouTubeProxyUrl })),
-    createPeerTubeSite(createGuardedFetcher()),
-  ];
+  const sites: Record<VideoSiteId, VideoSite> = {
+    youtube: createYouTubeSite(createGuardedFetcher({ getProxyUrl: getYouTubeProxyUrl })),
+    peertube: createPeerTubeSite(createGuardedFetcher()),
+  };
+  return Object.values(sites);
 }

@@ -1,7 +1,10 @@
+/** The sites that lessons can be imported from. */
 export const VIDEO_SITE_NAMES = { youtube: "YouTube", peertube: "PeerTube" };
 
+export type VideoSiteId = keyof typeof VIDEO_SITE_NAMES;
+
 export type VideoLink = {
-  site: keyof typeof VIDEO_SITE_NAMES;
+  site: VideoSiteId;
   videoId: string;
   /** An https address rebuilt from the host and `videoId` alone. */
   url: string;

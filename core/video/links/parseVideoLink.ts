@@ -1,11 +1,14 @@
 import { MAX_LINK_TEXT_LENGTH } from "@/core/contracts/video";
 
 import { parsePeerTubeLink } from "./peerTubeLinks";
-import type { LinkParser, LinkResult } from "./VideoLink";
+import type { LinkParser, LinkResult, VideoSiteId } from "./VideoLink";
 import { parseYouTubeLink } from "./youTubeLinks";
 
 /** PeerTube is last because it accepts any host. */
-const LINK_PARSERS: LinkParser[] = [parseYouTubeLink, parsePeerTubeLink];
+const LINK_PARSERS: Record<VideoSiteId, LinkParser> = {
+  youtube: parseYouTubeLink,
+  peertube: parsePeerTubeLink,
+};
 
 /** A host after a scheme, or a dotted host without one, then an optional port, path and query. */
 const URL_PATTERN =
@@ -22,7 +25,9 @@ function findUrls(text: string): URL[] {
 }
 
 function parseUrl(url: URL): LinkResult | undefined {
-  return LINK_PARSERS.map((parseLink) => parseLink(url)).find((result) => result !== undefined);
+  return Object.values(LINK_PARSERS)
+    .map((parseLink) => parseLink(url))
+    .find((result) => result !== undefined);
 }
 
 /** Finds the first video link in `text`, or the most specific reason why there is none. */
