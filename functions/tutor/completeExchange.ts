@@ -34,7 +34,7 @@ async function generateAnalysis(
   return records.filter(({ collection }) => collection === "grammarPatterns");
 }
 
-/** Runs both model requests side by side. Either result is stored even if the other one fails. */
+/** Runs both model requests concurrently. Either result is stored even if the other one fails. */
 async function generateMissingParts(
   tutor: Tutor,
   call: ChatCall,

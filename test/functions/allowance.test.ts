@@ -10,9 +10,10 @@ import { CONVERSATION_CONTEXT } from "@/test/doubles/tutorFixtures";
 
 import { createChatSession, createTurn } from "./support/chatSession";
 
-async function setUsedCount(userId, usedCount) {
-  const { date } = await loadAllowance(userId);
-  await getUsageRef(userId).set({ [date]: usedCount });
+vi.mock("@/functions/platform/logging");
+
+function setUsedCount(userId, usedCount) {
+  return getUsageRef(userId).set({ call_count: usedCount });
 }
 
 describe("runWithAllowance", () => {
@@ -43,10 +44,16 @@ describe("runWithAllowance", () => {
     expect(callModel).toHaveBeenCalledOnce();
   });
 
-  it("replaces the count of an earlier day", async () => {
-    await getUsageRef(userId).set({ "2020-01-01": 1000 });
+  it("ignores the count of an earlier day", async () => {
+    await getUsageRef(userId).parent.doc("2020-01-01").set({ call_count: 1000 });
     await runWithAllowance(userId, callModel);
-    expect(Object.values((await getUsageRef(userId).get()).data())).toEqual([1]);
+    expect((await loadAllowance(userId)).usedCount).toBe(1);
+  });
+
+  it("gives the count an expiry time after the end of its day", async () => {
+    await runWithAllowance(userId, callModel);
+    const expiryTime = (await getUsageRef(userId).get()).get("expires_at").toMillis();
+    expect(expiryTime).toBeGreaterThanOrEqual(new Date().setUTCHours(24, 0, 0, 0));
   });
 
   it.each([

@@ -103,7 +103,7 @@ describe("entitlements", () => {
 
 test.each([
   "accounts/UID",
-  "usage/UID",
+  "usage/UID/dailyUsage/2027-01-01",
   "signInCodes/UID",
   "signInRequests/UID",
   "uploads/UID/pdfParts/1",
