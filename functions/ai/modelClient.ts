@@ -31,6 +31,8 @@ type JsonCompletionRequest<T> = Prompt & {
   maxTokens: number;
   /** Deadline for the whole call, retries included. */
   timeoutMs: number;
+  /** Cancels the call, which then rejects with the signal's reason. */
+  signal?: AbortSignal;
   /** Receives the incomplete JSON value after each streamed delta. A retry starts it over. */
   onPartial?: (partialValue: unknown) => void;
 };
@@ -83,7 +85,10 @@ export function createModelClient({
   return {
     async completeJson(request) {
       const { client, model } = await createServerConnection("AI");
-      const signal = AbortSignal.timeout(request.timeoutMs);
+      const timeoutSignal = AbortSignal.timeout(request.timeoutMs);
+      const signal = request.signal
+        ? AbortSignal.any([timeoutSignal, request.signal])
+        : timeoutSignal;
       const onContent = (content: string): void => {
         if (!request.onPartial) return;
         const partialValue = parsePartialContent(content);
@@ -101,9 +106,10 @@ export function createModelClient({
           });
           return parseContent(content, request.schema);
         } catch (error) {
+          request.signal?.throwIfAborted();
           const { kind, httpStatus } = toModelFailure(error);
           const retryCount = failures.filter((earlierKind) => earlierKind === kind).length;
-          if (signal.aborted || retryCount >= getMaxRetryCount(kind, request.turns.length)) {
+          if (timeoutSignal.aborted || retryCount >= getMaxRetryCount(kind, request.turns.length)) {
             logger.warn(`Model request ${request.schemaName} failed`, { kind, httpStatus });
             throw new AppError(ERROR_CODES_BY_FAILURE[kind]);
           }

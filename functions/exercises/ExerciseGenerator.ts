@@ -10,6 +10,8 @@ export type GenerationContext = {
   level: Level;
   /** Epoch milliseconds by which the whole set must be generated. */
   deadline: number;
+  /** Aborted once the set has failed, so that no request outlives the function call. */
+  signal?: AbortSignal;
 };
 
 /** `defects` says why each earlier draft of the item was rejected, oldest first. */

@@ -82,15 +82,23 @@ export async function generateItems(
 ): Promise<ExerciseItem[]> {
   const plans = planItems(types, context.material);
   const results: { index: number; item: ExerciseItem }[] = [];
+  const controller = new AbortController();
+  const taskContext = { ...context, signal: controller.signal };
   const tasks = types.map((type) => async () => {
     const plansOfType = plans.filter((plan) => plan.type === type);
-    for await (const result of generateItemsOfType(generator, context, type, plansOfType)) {
+    for await (const result of generateItemsOfType(generator, taskContext, type, plansOfType)) {
       results.push(result);
       onProgress?.(results.length);
     }
   });
 
   const queue = new PQueue({ concurrency: MAX_CONCURRENT_REQUEST_COUNT });
-  await queue.addAll(tasks).finally(() => queue.clear());
+  try {
+    await queue.addAll(tasks);
+  } catch (error) {
+    queue.clear();
+    controller.abort();
+    throw error;
+  }
   return results.sort((a, b) => a.index - b.index).map(({ item }) => item);
 }

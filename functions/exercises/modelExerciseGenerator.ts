@@ -14,7 +14,7 @@ const TEMPERATURE = 0.7;
 export function createModelExerciseGenerator(modelClient: ModelClient): ExerciseGenerator {
   return {
     async generateDrafts(request) {
-      const { type, pendingItems, deadline } = request;
+      const { type, pendingItems, deadline, signal } = request;
       const timeoutMs = deadline - Date.now();
       if (timeoutMs <= 0) throw new AppError("timeout");
 
@@ -30,6 +30,7 @@ export function createModelExerciseGenerator(modelClient: ModelClient): Exercise
         temperature: TEMPERATURE,
         maxTokens: MAX_TOKENS_PER_ITEM * pendingItems.length,
         timeoutMs,
+        signal,
       });
       return items;
     },

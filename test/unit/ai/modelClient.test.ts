@@ -187,6 +187,17 @@ describe("faults", () => {
     expect(getRequestBodies()).toHaveLength(1);
   });
 
+  it("is cancelled by its signal without a retry", async () => {
+    const controller = new AbortController();
+    model.setResponses("greeting", MODEL_FAULTS.streamStalled);
+    const call = requestGreeting({
+      signal: controller.signal,
+      onPartial: () => controller.abort(),
+    });
+    await expect(call).rejects.toMatchObject({ name: "AbortError" });
+    expect(getRequestBodies()).toHaveLength(1);
+  });
+
   it("omits response_format for a server that rejects it", async () => {
     model.setResponses("greeting", MODEL_FAULTS.schemaRejected);
     model.setResponses(undefined, { json: ANSWER });
