@@ -65,7 +65,10 @@ function createCallable<C extends Contract, Caller>(
     try {
       const caller = await identifyCaller(request);
       const input = parseInput(contract, request.data);
-      const sendChunk = (chunk: unknown): void => void response?.sendChunk(chunk);
+      const sendChunk = (chunk: unknown): void => {
+        // It rejects if the connection is lost, and an unhandled rejection ends the instance.
+        response?.sendChunk(chunk).catch(() => undefined);
+      };
       return await handleCall({ ...caller, input, request, sendChunk });
     } catch (error) {
       throw toHttpsError(name, error);
