@@ -2,7 +2,10 @@ import type { z } from "zod";
 
 import { transcriptCueFieldsSchema } from "@/core/records/library";
 
-/** Over three hours of speech. An item and its cues are committed in one Firestore batch. */
+/**
+ * Over three hours of speech. An item and its cues are one Firestore commit, which stays under the
+ * limit of 10 MiB only because `firestore.indexes.json` exempts most of their fields from indexing.
+ */
 export const MAX_CUE_COUNT = 5000;
 
 export const cueSchema = transcriptCueFieldsSchema.pick({
