@@ -24,6 +24,8 @@ export const syncContract = {
   name: "sync",
   timeoutSeconds: 60,
   input: z.object({
+    /** The owner of the device's store, who must be the caller. */
+    user_id: z.string(),
     entries: z.array(outboxEntrySchema).max(MAX_PUSH_ENTRY_COUNT),
     cursors: cursorsSchema,
   }),

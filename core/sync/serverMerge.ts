@@ -34,6 +34,8 @@ export function selectNewChanges(
   const changes: Change[] = [];
   for (const { writer_id, sequence, change } of entries) {
     if (sequence <= (sequenceByWriter.get(writer_id) ?? 0)) continue;
+    // Inserted anew, so that the least recently active writer is the first to be dropped.
+    sequenceByWriter.delete(writer_id);
     sequenceByWriter.set(writer_id, sequence);
     changes.push({ ...change, time: Math.min(change.time, now) });
   }

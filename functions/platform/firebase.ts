@@ -1,6 +1,6 @@
 import { getApps, initializeApp, type App } from "firebase-admin/app";
 import { getAuth, type Auth } from "firebase-admin/auth";
-import { getFirestore, GrpcStatus, type Firestore } from "firebase-admin/firestore";
+import { getFirestore, GrpcStatus, type Firestore, type Query } from "firebase-admin/firestore";
 
 function getDefaultApp(): App {
   return getApps().find((app) => app.name === "[DEFAULT]") ?? initializeApp();
@@ -22,4 +22,12 @@ export function isWriteConflict(error: unknown): boolean {
     GrpcStatus.ABORTED,
   ];
   return error instanceof Error && "code" in error && conflictCodes.includes(error.code);
+}
+
+/** Not atomic, because deleted documents and their index entries count toward a commit's 10 MiB. */
+export async function deleteDocuments(query: Query): Promise<void> {
+  const { docs } = await query.select().get();
+  const writer = getDatabase().bulkWriter({ throttling: false });
+  // `close` sends the last batch and never rejects, so each deletion is awaited as well.
+  await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
 }

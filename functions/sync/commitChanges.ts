@@ -1,13 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import {
-  formatRecordKey,
-  getChildLinks,
-  getParentKey,
-  type RecordKey,
-} from "@/core/records/collections";
+import { formatRecordKey, getParentKey, type RecordKey } from "@/core/records/collections";
 import type { CollectionRecord, StoredRecord } from "@/core/records/types";
-import { parseStoredRecord } from "@/core/records/validation";
 import type { Change } from "@/core/sync/changes";
 import { mergeChanges, type WriterPosition } from "@/core/sync/serverMerge";
 import {
@@ -17,7 +11,7 @@ import {
 } from "@/functions/platform/accountState";
 import { getDatabase, isWriteConflict } from "@/functions/platform/firebase";
 
-import { getCollectionRef } from "./recordQueries";
+import { getCollectionRef, loadStoredRecords } from "./recordQueries";
 
 const MAX_ATTEMPT_COUNT = 12;
 const RETRY_JITTER_MS = 25;
@@ -34,17 +28,21 @@ async function loadAffectedRecords(
   );
   const keysByName = new Map([...changes, ...parentKeys].map((key) => [formatRecordKey(key), key]));
   const keys = [...keysByName.values()];
-  const snapshots = await getDatabase().getAll(
-    ...keys.map(({ collection, id }) => getCollectionRef(userId, collection).doc(id)),
-  );
+  const storedRecords = await loadStoredRecords(userId, keys);
 
   const records = new Map<string, StoredRecord>();
   keys.forEach((key, index) => {
-    const data = snapshots[index].data();
-    const record = data && parseStoredRecord(key.collection, data);
+    const record = storedRecords[index];
     if (record) records.set(formatRecordKey(key), record);
   });
   return records;
+}
+
+/** Firestore refuses a whole commit if one string in it holds half of a surrogate pair. */
+function replaceLoneSurrogates(record: StoredRecord): StoredRecord {
+  return JSON.parse(JSON.stringify(record), (_key, value: unknown) =>
+    typeof value === "string" ? value.toWellFormed() : value,
+  );
 }
 
 async function commitPlan(
@@ -62,7 +60,7 @@ async function commitPlan(
     writers,
   };
   for (const { collection, record } of records) {
-    batch.set(getCollectionRef(userId, collection).doc(record.id), record);
+    batch.set(getCollectionRef(userId, collection).doc(record.id), replaceLoneSurrogates(record));
     syncState.collection_revisions[collection] = record.revision;
   }
   if (account.updateTime) {
@@ -93,26 +91,5 @@ export async function commitChanges(
       if (!isWriteConflict(error) || attempt === MAX_ATTEMPT_COUNT) throw error;
       await sleep(Math.random() * RETRY_JITTER_MS * attempt);
     }
-  }
-}
-
-/** Children leave no tombstones: a device removes them when it sees their parent's. */
-export async function deleteChildRecords(userId: string, parentKeys: RecordKey[]): Promise<void> {
-  for (const { collection, id } of parentKeys) {
-    const childLinks = getChildLinks(collection);
-    if (childLinks.length === 0) continue;
-
-    const parent = await getCollectionRef(userId, collection).doc(id).get();
-    if (parent.get("deleted") !== true) continue;
-
-    const batch = getDatabase().batch();
-    for (const { child, foreignKey } of childLinks) {
-      const children = await getCollectionRef(userId, child)
-        .where(foreignKey, "==", id)
-        .select()
-        .get();
-      children.forEach((document) => batch.delete(document.ref));
-    }
-    await batch.commit();
   }
 }

@@ -32,7 +32,6 @@ export async function pullRecords(userId: string, startCursors: Cursors): Promis
     const pageSize = PAGE_SIZES[collection] ?? DEFAULT_PAGE_SIZE;
     const { docs } = await getCollectionRef(userId, collection)
       .where("revision", ">", cursor)
-      .where("revision", "<=", latestRevision)
       .orderBy("revision")
       .limit(pageSize)
       .get();
@@ -41,11 +40,13 @@ export async function pullRecords(userId: string, startCursors: Cursors): Promis
       if (record) records.push({ collection, record });
     }
 
+    // Above `latestRevision` if a commit came between the two reads.
+    const pulledRevision: number = docs.at(-1)?.get("revision") ?? cursor;
     if (docs.length === pageSize) {
-      cursors[collection] = docs[pageSize - 1].get("revision");
+      cursors[collection] = pulledRevision;
       return { records, cursors, has_more: true };
     }
-    cursors[collection] = latestRevision;
+    cursors[collection] = Math.max(latestRevision, pulledRevision);
   }
   return { records, cursors, has_more: false };
 }

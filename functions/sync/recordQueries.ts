@@ -1,7 +1,7 @@
 import type { CollectionReference, Query } from "firebase-admin/firestore";
 
-import type { CollectionName } from "@/core/records/collections";
-import type { LiveRecord } from "@/core/records/types";
+import type { CollectionName, RecordKey } from "@/core/records/collections";
+import type { LiveRecord, StoredRecord } from "@/core/records/types";
 import { parseStoredRecord, toLiveRecord } from "@/core/records/validation";
 import { getDatabase } from "@/functions/platform/firebase";
 
@@ -9,14 +9,29 @@ export function getCollectionRef(userId: string, collection: CollectionName): Co
   return getDatabase().collection("users").doc(userId).collection(collection);
 }
 
-/** Owners can write their rows directly, so every read validates them and skips invalid ones. */
+/**
+ * Loads records and tombstones in one round trip, in the order of `keys`. Owners can write their
+ * documents directly, so every read validates them and treats an invalid one as missing.
+ */
+export async function loadStoredRecords(
+  userId: string,
+  keys: RecordKey[],
+): Promise<(StoredRecord | undefined)[]> {
+  const snapshots = await getDatabase().getAll(
+    ...keys.map(({ collection, id }) => getCollectionRef(userId, collection).doc(id)),
+  );
+  return snapshots.map((snapshot, index) =>
+    snapshot.exists ? parseStoredRecord(keys[index].collection, snapshot.data()) : undefined,
+  );
+}
+
 export async function loadRecord<C extends CollectionName>(
   userId: string,
   collection: C,
   id: string,
 ): Promise<LiveRecord<C> | undefined> {
-  const snapshot = await getCollectionRef(userId, collection).doc(id).get();
-  return toLiveRecord<C>(parseStoredRecord(collection, snapshot.data()));
+  const [record] = await loadStoredRecords(userId, [{ collection, id }]);
+  return toLiveRecord<C>(record);
 }
 
 export async function queryRecords<C extends CollectionName>(

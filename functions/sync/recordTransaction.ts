@@ -2,7 +2,8 @@ import type { CollectionName } from "@/core/records/collections";
 import type { CollectionRecord, LiveRecord } from "@/core/records/types";
 import { ChangeRecorder } from "@/core/sync/ChangeRecorder";
 
-import { commitChanges, deleteChildRecords } from "./commitChanges";
+import { commitChanges } from "./commitChanges";
+import { deleteChildRecords } from "./deleteChildRecords";
 import { loadRecord } from "./recordQueries";
 
 export class RecordTransaction extends ChangeRecorder {

@@ -1,11 +1,16 @@
 import { syncContract, type SyncRequest, type SyncResponse } from "@/core/contracts/sync";
+import { AppError } from "@/core/errors";
 import { parseOutboxEntries, selectNewChanges } from "@/core/sync/serverMerge";
 import { defineCallable, type Callable } from "@/functions/platform/callable";
 
-import { commitChanges, deleteChildRecords } from "./commitChanges";
+import { commitChanges } from "./commitChanges";
+import { deleteChildRecords } from "./deleteChildRecords";
 import { pullRecords } from "./pullRecords";
 
 export async function syncRecords(userId: string, request: SyncRequest): Promise<SyncResponse> {
+  // A sync that outlasts a change of account on the device carries the new account's token.
+  if (request.user_id !== userId) throw new AppError("invalid_input", { field: "user_id" });
+
   const entries = parseOutboxEntries(request.entries);
   if (entries.length > 0) {
     await commitChanges(userId, ({ writers }) => selectNewChanges(entries, writers, Date.now()));

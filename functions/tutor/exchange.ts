@@ -3,9 +3,8 @@ import { AppError } from "@/core/errors";
 import type { RecordKey } from "@/core/records/collections";
 import { deriveReplyId } from "@/core/records/ids";
 import type { CollectionRecord, Conversation, Message } from "@/core/records/types";
-import { parseStoredRecord, toLiveRecord } from "@/core/records/validation";
-import { getDatabase } from "@/functions/platform/firebase";
-import { getCollectionRef } from "@/functions/sync/recordQueries";
+import { toLiveRecord } from "@/core/records/validation";
+import { loadStoredRecords } from "@/functions/sync/recordQueries";
 
 /** What is stored so far of one learner's turn and the reply to it. */
 type Exchange = {
@@ -35,12 +34,7 @@ export async function loadExchange(userId: string, input: ChatInput): Promise<Ex
   ];
   if (input.turn) keys.push({ collection: "messages", id: input.turn.id });
 
-  const snapshots = await getDatabase().getAll(
-    ...keys.map(({ collection, id }) => getCollectionRef(userId, collection).doc(id)),
-  );
-  const storedRecords = keys.map(({ collection }, index) =>
-    parseStoredRecord(collection, snapshots[index].data()),
-  );
+  const storedRecords = await loadStoredRecords(userId, keys);
   const [storedConversation, storedReply, storedTurn] = storedRecords;
 
   const conversation = toLiveRecord<"conversations">(storedConversation);

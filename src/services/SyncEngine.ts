@@ -4,7 +4,6 @@ import { getErrorCode, type ErrorCode } from "@/core/errors";
 import { Observable } from "@/src/storage/Observable";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
-
 const PUSH_DELAY_MS = 400;
 const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -77,7 +76,10 @@ export class SyncEngine extends Observable {
     try {
       while (this.isRoundRequested) await this.runRound();
       this.failureCount = 0;
-      this.finishRun({ lastSyncedAt: Date.now(), errorCode: null }, POLL_INTERVAL_MS);
+      // A change made during a retry has not scheduled its own push.
+      const nextRunDelayMs =
+        this.store.getUnsentChangeCount() > 0 ? PUSH_DELAY_MS : POLL_INTERVAL_MS;
+      this.finishRun({ lastSyncedAt: Date.now(), errorCode: null }, nextRunDelayMs);
     } catch (error) {
       const retryDelayMs = Math.min(
         FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,

@@ -1,6 +1,8 @@
 import type { AsyncStorage } from "@react-native-async-storage/async-storage";
+import { z } from "zod";
 
 import { AppError } from "@/core/errors";
+import { parseJson } from "@/core/parseJson";
 
 export type KeyValueStorage = Pick<
   AsyncStorage,
@@ -10,12 +12,8 @@ export type KeyValueStorage = Pick<
 /** Values by storage key. A null value removes its key. */
 export type StorageEntries = Record<string, unknown>;
 
-function parseJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? "null");
-  } catch {
-    return undefined;
-  }
+function parseValue(text: string | null): unknown {
+  return parseJson(text ?? "null", z.unknown());
 }
 
 /** JSON values over AsyncStorage, with the set of keys kept in memory. */
@@ -39,14 +37,14 @@ export class JsonStorage {
   /** Returns null for a missing key and undefined for corrupt JSON. */
   async readValue(key: string): Promise<unknown> {
     const texts = await this.storage.getMany([key]);
-    return parseJson(texts[key]);
+    return parseValue(texts[key]);
   }
 
   /** Returns the values under `prefix` by key suffix. Corrupt JSON gives undefined. */
   async readPrefix(prefix: string): Promise<Map<string, unknown>> {
     const keys = this.getKeys(prefix);
     const texts = keys.length > 0 ? await this.storage.getMany(keys) : {};
-    const entries = keys.map((key) => [key.slice(prefix.length), parseJson(texts[key])] as const);
+    const entries = keys.map((key) => [key.slice(prefix.length), parseValue(texts[key])] as const);
     return new Map(entries.filter(([, value]) => value !== null));
   }
 

@@ -129,7 +129,8 @@ export class RecordStore extends Observable {
   }
 
   createSyncRequest(): SyncRequest {
-    return { entries: selectPushEntries(this.state.outbox), cursors: this.state.cursors };
+    const { outbox, cursors } = this.state;
+    return { user_id: this.userId, entries: selectPushEntries(outbox), cursors };
   }
 
   applySyncResponse(request: SyncRequest, response: SyncResponse): Promise<void> {
@@ -160,9 +161,11 @@ export class RecordStore extends Observable {
     const currentRecord = findRecord(draft, recordedChange);
     const change = orderChangeAfter(recordedChange, currentRecord);
     const nextRecord = applyChange(currentRecord, change, this.userId);
-    if (!nextRecord || nextRecord === currentRecord) return;
+    // The server may have a record that this device has not downloaded yet, such as a reply.
+    const isRemoteDeletion = change.kind === "delete" && !currentRecord;
+    if (nextRecord === currentRecord && !isRemoteDeletion) return;
 
-    await draft.putRecord(collection, nextRecord);
+    if (nextRecord) await draft.putRecord(collection, nextRecord);
     this.lastSequence += 1;
     const entry = { writer_id: this.options.writerId, sequence: this.lastSequence, change };
     draft.outbox = appendOutboxEntry(draft.outbox, entry);

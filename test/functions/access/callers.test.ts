@@ -78,7 +78,7 @@ describe("with another learner's ids", () => {
 
   test.each(FUNCTION_NAMES)("%s neither returns nor changes that learner's rows", async (name) => {
     const auth = createCallerAuth((await createLearner({ profile: null })).userId);
-    const input = createInputsByFunction(owner)[name];
+    const input = createInputsByFunction({ ...owner, callerId: auth.uid })[name];
 
     const result = await callInProcess(functions[name], input, { auth }).catch((error) => error);
 
@@ -88,9 +88,18 @@ describe("with another learner's ids", () => {
   });
 });
 
+test("sync refuses a request from the store of another account", async () => {
+  const auth = createCallerAuth(randomUUID());
+
+  await expect(callWithValidInput("sync", auth)).rejects.toMatchObject({
+    code: "invalid_input",
+    params: { field: "user_id" },
+  });
+});
+
 test("an entitlement pushed through sync does not raise the allowance", async () => {
   const auth = createCallerAuth(randomUUID());
-  const { sync: input } = createInputsByFunction();
+  const { sync: input } = createInputsByFunction({ userId: auth.uid });
   const entitlement = { collection: "entitlements", id: auth.uid, fields: { plan: "plus" } };
   Object.assign(input.entries[0].change, { kind: "create", ...entitlement });
 

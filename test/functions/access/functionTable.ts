@@ -23,6 +23,7 @@ const CONVERSATION_CONTEXT = {
 /** Returns a valid input for every function, with every field set, that names the given ids. */
 export function createInputsByFunction({
   userId = randomUUID(),
+  callerId = userId,
   email = `${randomUUID()}@example.com`,
   conversationId = randomUUID(),
   itemId = randomUUID(),
@@ -43,7 +44,11 @@ export function createInputsByFunction({
     confirmEmail: { code },
     deleteAccount: {},
     getAccountStatus: { user_id: userId },
-    sync: { entries: [{ writer_id: randomUUID(), sequence: 1, change }], cursors: { words: 0 } },
+    sync: {
+      user_id: callerId,
+      entries: [{ writer_id: randomUUID(), sequence: 1, change }],
+      cursors: { words: 0 },
+    },
     chat: { ...CONVERSATION_CONTEXT, conversation_id: conversationId, turn },
     suggestReplies: CONVERSATION_CONTEXT,
     transcribe: { lang: "es", audio_base64: BASE64_TEXT, mime_type: "audio/mp4", duration_ms: 900 },

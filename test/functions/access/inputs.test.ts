@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { idSchema } from "@/core/records/fields";
 import { createStandInServices } from "@/dev/serverServices";
@@ -22,11 +22,7 @@ const CORRUPTIONS = {
 };
 
 const functions = createFunctions(createStandInServices());
-let auth;
-
-beforeAll(async () => {
-  auth = createCallerAuth((await createLearner({ profile: null })).userId);
-});
+const auth = createCallerAuth((await createLearner({ profile: null })).userId);
 
 /** Returns one copy of `input` per field, at any depth, in which only that field is corrupted. */
 function createVariants(input, corruptValue, path = "input") {
@@ -52,7 +48,7 @@ function isRefused(name, input) {
 }
 
 describe.each(Object.entries(CORRUPTIONS))("%s", (_description, corruptValue) => {
-  const cases = Object.entries(createInputsByFunction())
+  const cases = Object.entries(createInputsByFunction({ userId: auth.uid }))
     .map(([name, input]) => [name, createVariants(input, corruptValue)])
     .filter(([, variants]) => variants.length > 0);
 

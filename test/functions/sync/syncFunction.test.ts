@@ -26,6 +26,7 @@ function createWordChange(term, overrides = {}) {
 function pushChanges({ userId }, changes) {
   const writer_id = randomUUID();
   return syncRecords(userId, {
+    user_id: userId,
     entries: changes.map((change, index) => ({ writer_id, sequence: index + 1, change })),
     cursors: {},
   });
@@ -42,6 +43,14 @@ test("an invalid change does not block the rest of a push", async () => {
 
   expect(response.rejected_count).toBe(2);
   expect(await learner.getRecords("words")).toMatchObject([{ term: "faro" }]);
+});
+
+test("text that ends in half of a surrogate pair does not block a push", async () => {
+  const learner = await createLearner();
+
+  await pushChanges(learner, [createWordChange("gato \ud83d")]);
+
+  expect(await learner.getRecords("words")).toMatchObject([{ term: "gato \ufffd" }]);
 });
 
 test.each(["plan", "role", "user_id", "revision"])(
@@ -106,6 +115,21 @@ test("an invalid stored row does not block a pull", async () => {
   expect(records).toMatchObject([{ record: { term: "faro" } }]);
 });
 
+test("a record that is updated during a pull is still in that pull", async () => {
+  const learner = await createLearner();
+  const runQuery = Query.prototype.get;
+  vi.spyOn(Query.prototype, "get").mockImplementationOnce(async function () {
+    await learner.seed((transaction) =>
+      transaction.update("profiles", deriveProfileId(learner.userId), { level: "C1" }),
+    );
+    return runQuery.call(this);
+  });
+
+  const { records } = await pushChanges(learner, []);
+
+  expect(records).toMatchObject([{ record: { level: "C1" } }]);
+});
+
 test("concurrent transactions of one learner lose no update", async () => {
   const learner = await createLearner();
   const [{ record }] = await learner.seed((transaction) => createWord(transaction, "gato"));
@@ -129,7 +153,7 @@ test("a sync with nothing new reads one document after authentication, and runs 
   const getAll = vi.spyOn(Firestore.prototype, "getAll");
   const runQuery = vi.spyOn(Query.prototype, "get");
 
-  await syncRecords(learner.userId, { entries: [], cursors });
+  await syncRecords(learner.userId, { user_id: learner.userId, entries: [], cursors });
 
   expect(getAll.mock.calls.flat()).toHaveLength(1);
   expect(runQuery).not.toHaveBeenCalled();

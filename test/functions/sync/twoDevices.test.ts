@@ -1,7 +1,9 @@
+import { formatISO } from "date-fns/formatISO";
+import { subDays } from "date-fns/subDays";
 import { expect, test } from "vitest";
 
 import { syncContract } from "@/core/contracts/sync";
-import { recordWordReview } from "@/src/services/studyProgress";
+import { recordStudyActivity, recordWordReview } from "@/src/services/studyProgress";
 import { MemoryStorage } from "@/test/doubles/MemoryStorage";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
 import { syncFully } from "@/test/doubles/MemorySyncServer";
@@ -44,6 +46,32 @@ test("a stale device that only opens a book does not move its page back", async 
 
   expect(deviceA.getRecord("libraryItems", itemId).current_page).toBe(40);
   expect(deviceB.getRecord("libraryItems", itemId).current_page).toBe(40);
+});
+
+test("a stale device that studies today extends the streak", async () => {
+  const { deviceA, deviceB, syncInOrder } = await createDevices();
+  await syncInOrder(deviceA, deviceB);
+  const [{ id }] = deviceA.getRecords("profiles");
+  const last_active = formatISO(subDays(Date.now(), 1), { representation: "date" });
+
+  await deviceA.write((transaction) =>
+    transaction.update("profiles", id, { streak: 30, last_active }),
+  );
+  await deviceB.write((transaction) => recordStudyActivity(deviceB, transaction));
+  await syncInOrder(deviceA, deviceB, deviceA);
+
+  expect(deviceA.getRecord("profiles", id).streak).toBe(31);
+  expect(deviceB.getRecord("profiles", id).streak).toBe(31);
+});
+
+test("a device can delete a record that it has not downloaded yet", async () => {
+  const { learner, deviceA, syncInOrder } = await createDevices();
+  const [{ record }] = await learner.seed((transaction) => createWord(transaction, "gato"));
+
+  await deviceA.write((transaction) => transaction.delete("words", record.id));
+  await syncInOrder(deviceA);
+
+  expect(await learner.getRecords("words")).toEqual([]);
 });
 
 test("a deleted word stays deleted when a stale device edits it", async () => {

@@ -13,7 +13,9 @@ const getWordId = (term) => deriveWordId(TEST_USER_ID, "es", term);
 
 export const EDITS = {
   saveWord: ({ transaction, term }) => createWord(transaction, term),
-  deleteWord: ({ transaction, term }) => transaction.delete("words", getWordId(term)),
+  deleteWord({ store, transaction, term }) {
+    if (store.getRecord("words", getWordId(term))) transaction.delete("words", getWordId(term));
+  },
   starWord: ({ transaction, term, stepIndex }) =>
     transaction.update("words", getWordId(term), { starred: stepIndex % 2 === 0 }),
   translateWord: ({ transaction, term, stepIndex }) =>

@@ -54,6 +54,20 @@ test("a failed sync is retried at doubling intervals", async () => {
   expect(engine.getStatus().errorCode).toBe("network_unavailable");
 });
 
+test("a change made during a successful retry is pushed before the next poll", async () => {
+  const { server, store, engine, call } = await startEngine();
+  call.mockRejectedValueOnce(new AppError("network_unavailable"));
+  call.mockImplementationOnce(async (_contract, request) => {
+    await store.write((transaction) => createWord(transaction, "gato"));
+    return server.handleSync(request);
+  });
+
+  engine.requestSync();
+  await vi.advanceTimersByTimeAsync(2000);
+
+  expect(server.getRecords("words")).toHaveLength(1);
+});
+
 test("a stopped engine sends nothing", async () => {
   const { store, engine, call } = await startEngine();
 
