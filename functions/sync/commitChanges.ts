@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { formatRecordKey, getParentKey, type RecordKey } from "@/core/records/collections";
+import { formatRecordKey, getParentKey } from "@/core/records/collections";
 import type { CollectionRecord, StoredRecord } from "@/core/records/types";
 import type { Change } from "@/core/sync/changes";
 import { mergeChanges, type WriterPosition } from "@/core/sync/serverMerge";
