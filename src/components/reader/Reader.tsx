@@ -14,8 +14,8 @@ import { PracticeBar } from "./bars/PracticeBar";
 import { ReaderHeader } from "./bars/ReaderHeader";
 import { PageArea } from "./page/PageArea";
 import { ReaderMenu } from "./sheets/ReaderMenu";
-import type { SearchResult } from "./sheets/SearchPanel";
 import { SettingsSheet } from "./sheets/SettingsSheet";
+import { useDocumentSearch } from "./useDocumentSearch";
 import { usePaging } from "./usePaging";
 import { useReadAloud } from "./useReadAloud";
 import type { ReaderSettingsControls } from "./useReaderSettings";
@@ -45,11 +45,10 @@ export function Reader({
   const page = pages.find(({ page_no }) => page_no === pageNumber);
   const selection = useWordSelection({ shouldSaveOnSelect: true });
   const readAloud = useReadAloud({ lang, pageText: page?.text, paging, selection });
+  const search = useDocumentSearch(pageNumber);
   const [openSheet, setOpenSheet] = useState<"settings" | "menu">();
-  const [searchResult, setSearchResult] = useState<SearchResult>();
   const [footerHeight, setFooterHeight] = useState(0);
   const [wordSheetHeight, setWordSheetHeight] = useState(0);
-  const matchRange = searchResult?.pageNumber === pageNumber ? searchResult.range : undefined;
 
   useEffect(() => selection.clear(), [selection, pageNumber, openSheet]);
 
@@ -71,7 +70,7 @@ export function Reader({
         page={page}
         selection={selection}
         settings={settings}
-        highlight={getHighlight(readAloud.spokenRange, matchRange)}
+        highlight={getHighlight(readAloud.spokenRange, search.matchRange)}
         coveredHeight={Math.max(0, wordSheetHeight - footerHeight)}
         entrySide={paging.entrySide}
         onSwipe={paging.turnPage}
@@ -95,8 +94,7 @@ export function Reader({
           item={item}
           pages={pages}
           paging={paging}
-          lastQuery={searchResult?.query ?? ""}
-          onSelectSearchResult={setSearchResult}
+          search={search}
           onClose={closeSheet}
         />
       )}

@@ -29,6 +29,14 @@ test("buttons, arrow keys and swipes turn the page", async ({ page, learner }) =
   await expect.poll(() => loadItem(learner)).toMatchObject({ current_page: 3, progress: 0.3 });
 });
 
+test("a page turn counts for the streak", async ({ page, learner }) => {
+  await startReading(page, learner, createNumberedPages(2));
+
+  await getButton(page, "Next page").click();
+
+  await expect.poll(() => learner.getRecords("profiles")).toMatchObject([{ streak: 1 }]);
+});
+
 test("a short drag over a word neither turns the page nor saves it", async ({ page, learner }) => {
   await startReading(page, learner, ["Electroencefalografista.", "Fin."]);
 

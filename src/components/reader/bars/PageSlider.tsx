@@ -81,7 +81,12 @@ export function PageSlider({ paging, value, onPreview }: PageSliderProps): React
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE, marginBottom: -8, paddingHorizontal: PAGE_MARGIN },
+  slider: {
+    height: MIN_TOUCH_SIZE,
+    marginBottom: -8,
+    paddingHorizontal: PAGE_MARGIN,
+    outlineOffset: -8,
+  },
   track: { flex: 1, justifyContent: "center" },
   mirrored: { transform: [{ scaleX: -1 }] },
   thumb: {

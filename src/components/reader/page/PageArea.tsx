@@ -19,17 +19,7 @@ type PageAreaProps = Omit<PageViewProps, "passage"> & {
   page: TextPage | undefined;
 };
 
-export function PageArea({
-  item,
-  pageNumber,
-  page,
-  selection,
-  settings,
-  highlight,
-  coveredHeight,
-  entrySide,
-  onSwipe,
-}: PageAreaProps): ReactElement {
+export function PageArea({ item, pageNumber, page, ...viewProps }: PageAreaProps): ReactElement {
   const PageView = supportsVerticalText(item.lang) ? DomPageView : NativePageView;
   const passage: Passage = {
     id: String(pageNumber),
@@ -41,19 +31,11 @@ export function PageArea({
 
   return (
     <View style={styles.area}>
-      <PageView
-        passage={passage}
-        selection={selection}
-        settings={settings}
-        highlight={highlight}
-        coveredHeight={coveredHeight}
-        entrySide={entrySide}
-        onSwipe={onSwipe}
-      />
+      <PageView passage={passage} {...viewProps} />
       {/* A notice covers the empty page instead of replacing it, which keeps a WebView loaded. */}
       {!page?.text && (
         <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.notice}>
-          <SwipeArea onSwipe={onSwipe}>
+          <SwipeArea onSwipe={viewProps.onSwipe}>
             {page ? (
               <ScannedPageNotice item={item} pageNumber={pageNumber} />
             ) : (

@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from "react";
 
+import type { PageRange } from "@/core/reader/search";
 import type { LibraryItem, TextPage } from "@/core/records/types";
 import { MenuRow } from "@/src/components/ui/MenuSheet";
 import { ModalOverlay } from "@/src/components/ui/ModalOverlay";
 import { SheetContent } from "@/src/components/ui/Sheet";
 
+import type { DocumentSearch } from "../useDocumentSearch";
 import { useOriginalPageAction, usePracticeActions } from "../useItemActions";
 import type { Paging } from "../usePaging";
 import { BookmarksPanel } from "./BookmarksPanel";
-import { SearchPanel, type SearchResult } from "./SearchPanel";
+import { SearchPanel } from "./SearchPanel";
 
 type ReaderMenuProps = {
   item: LibraryItem;
   pages: readonly TextPage[];
   paging: Paging;
-  lastQuery: string;
-  onSelectSearchResult: (result: SearchResult) => void;
+  search: DocumentSearch;
   onClose: () => void;
 };
 
@@ -24,8 +25,7 @@ export function ReaderMenu({
   item,
   pages,
   paging,
-  lastQuery,
-  onSelectSearchResult,
+  search,
   onClose,
 }: ReaderMenuProps): ReactElement {
   const [panelName, setPanelName] = useState<"Menu" | "Search" | "Bookmarks">("Menu");
@@ -39,8 +39,8 @@ export function ReaderMenu({
     onClose();
     paging.jumpToPage(pageNumber);
   };
-  const openSearchResult = (result: SearchResult): void => {
-    onSelectSearchResult(result);
+  const openSearchResult = (result: PageRange): void => {
+    search.highlightMatch(result);
     openPage(result.pageNumber);
   };
 
@@ -66,7 +66,8 @@ export function ReaderMenu({
         <SearchPanel
           lang={item.lang}
           pages={pages}
-          initialQuery={lastQuery}
+          query={search.query}
+          onChangeQuery={search.setQuery}
           onSelect={openSearchResult}
           onClose={onClose}
         />

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet, Text as NativeText, View } from "react-native";
 
 import type { LanguageCode } from "@/core/languages";
@@ -26,13 +26,12 @@ import { SnippetRow } from "./SnippetRow";
 
 const MAX_QUERY_LENGTH = 200;
 
-export type SearchResult = PageRange & { query: string };
-
 type SearchPanelProps = {
   lang: LanguageCode;
   pages: readonly TextPage[];
-  initialQuery: string;
-  onSelect: (result: SearchResult) => void;
+  query: string;
+  onChangeQuery: (query: string) => void;
+  onSelect: (result: PageRange) => void;
   onClose: () => void;
 };
 
@@ -45,11 +44,11 @@ function formatSummary(query: string, matchCount: number): string {
 export function SearchPanel({
   lang,
   pages,
-  initialQuery,
+  query,
+  onChangeQuery,
   onSelect,
   onClose,
 }: SearchPanelProps): ReactElement {
-  const [query, setQuery] = useState(initialQuery);
   const searchedQuery = useDeferredValue(query);
   // Without this, the compiler groups the index with the matches and rebuilds it for each query.
   const index = useMemo(() => buildSearchIndex(pages), [pages]);
@@ -74,7 +73,7 @@ export function SearchPanel({
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
-            onChangeText={setQuery}
+            onChangeText={onChangeQuery}
           />
         </View>
         <Button label="Cancel" variant="text" onPress={onClose} />
@@ -87,13 +86,7 @@ export function SearchPanel({
         data={matches}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}
-        renderItem={({ item }) => (
-          <MatchRow
-            match={item}
-            lang={lang}
-            onSelect={(result) => onSelect({ ...result, query })}
-          />
-        )}
+        renderItem={({ item }) => <MatchRow match={item} lang={lang} onSelect={onSelect} />}
       />
     </SheetPanel>
   );
