@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 
 import { AccountGuard } from "@/src/components/account/AccountGuard";
 import { ChatQueueProvider } from "@/src/components/chat/ChatQueueProvider";
-import { MediaCleanupTask } from "@/src/components/import/pdf/MediaCleanupTask";
+import { OrphanedFileCleanupTask } from "@/src/components/import/pdf/OrphanedFileCleanupTask";
+import { StalledImportExpiryTask } from "@/src/components/import/pdf/StalledImportExpiryTask";
 import { TokenizationTask } from "@/src/components/import/text/TokenizationTask";
 import { OnboardingScreen } from "@/src/components/onboarding/OnboardingScreen";
 import { ReminderTask } from "@/src/components/settings/ReminderTask";
@@ -26,7 +27,8 @@ export function SignedInApp({ initialUrl }: { initialUrl: string | null }): Reac
             <StackNavigator routes={SIGNED_IN_ROUTES} initialUrl={initialUrl}>
               <ReminderTask />
               <MeaningBackfillTask />
-              <MediaCleanupTask />
+              <OrphanedFileCleanupTask />
+              <StalledImportExpiryTask />
               <TokenizationTask />
             </StackNavigator>
           </ChatQueueProvider>

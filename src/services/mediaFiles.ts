@@ -7,7 +7,7 @@ import type { MediaStore } from "./MediaStore";
 
 /** The keys of this account's files on this device. A `MediaStore` cannot list its contents. */
 const MEDIA_FILE_KEYS: LocalValue<string[]> = {
-  key: "mediaFileKeys",
+  key: "media-file-keys",
   schema: z.array(z.string()),
   defaultValue: [],
 };

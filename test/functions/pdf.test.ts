@@ -17,7 +17,7 @@ import {
   createPageTexts,
   createScannedPdf,
   createTextPdf,
-} from "@/test/doubles/pdfFiles";
+} from "@/test/fixtures/pdfFiles";
 import { createItem } from "@/test/fixtures/records";
 import { createTypesetPdf, typesetLines } from "@/test/fixtures/typesetPdf";
 import { createLearner } from "@/test/harness/learner";

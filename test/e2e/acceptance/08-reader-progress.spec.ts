@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
 
-import { importPdf } from "@/test/e2e/pdf/steps";
-import { expectPage, getItemCard, getPageView, loadItem } from "@/test/e2e/reader/steps";
 import { expect, getButton, openTab, signIn, test } from "@/test/e2e/support/app";
+import { importPdf } from "@/test/e2e/support/pdf";
+import { expectPage, getItemCard, getPageView, loadItem } from "@/test/e2e/support/reader";
 
 test("Acceptance 8: Reader progress", async ({ page, learner }) => {
   await signIn(page, learner);

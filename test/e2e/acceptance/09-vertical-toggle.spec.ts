@@ -1,5 +1,5 @@
-import { getWord, openDocument, seedDocument } from "@/test/e2e/reader/steps";
 import { expect, getButton, signIn, test } from "@/test/e2e/support/app";
+import { getWord, openDocument, seedDocument } from "@/test/e2e/support/reader";
 
 test("Acceptance 9: Vertical toggle", async ({ page, learner }) => {
   await seedDocument(learner, ["겨울이 왔다."], { lang: "ko", title: "김치" });

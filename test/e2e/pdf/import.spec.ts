@@ -1,11 +1,10 @@
 import { truncate, writeFile } from "node:fs/promises";
 
 import { MAX_PDF_BYTE_COUNT } from "@/core/contracts/pdf";
-import { createPageTexts, createScannedPdf, createTextPdf } from "@/test/doubles/pdfFiles";
 import { expect, getButton, getVisibleText, openTab, signIn, test } from "@/test/e2e/support/app";
+import { chooseFile, choosePdf, openPdfImport } from "@/test/e2e/support/pdf";
+import { createPageTexts, createScannedPdf, createTextPdf } from "@/test/fixtures/pdfFiles";
 import { FUNCTIONS_URL } from "@/test/harness/environment";
-
-import { chooseFile, choosePdf, openPdfImport } from "./steps";
 
 const UPLOAD_URL = `${FUNCTIONS_URL}/uploadPdfPart`;
 const SERVER_TIMEOUT = { timeout: 30_000 };

@@ -1,8 +1,7 @@
-import { createPageTexts, createTextPdf } from "@/test/doubles/pdfFiles";
 import { expect, getButton, signIn, test } from "@/test/e2e/support/app";
+import { importPdf } from "@/test/e2e/support/pdf";
+import { createPageTexts, createTextPdf } from "@/test/fixtures/pdfFiles";
 import { createItem } from "@/test/fixtures/records";
-
-import { importPdf } from "./steps";
 
 /** Counts the files in the database of the dev entry's MediaStore. */
 function countStoredFiles(page) {

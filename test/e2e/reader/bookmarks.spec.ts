@@ -1,6 +1,10 @@
 import { expect, getButton, test } from "@/test/e2e/support/app";
-
-import { chooseMenuAction, createNumberedPages, expectPage, startReading } from "./steps";
+import {
+  chooseMenuAction,
+  createNumberedPages,
+  expectPage,
+  startReading,
+} from "@/test/e2e/support/reader";
 
 function getBookmarkRow(page) {
   return page.getByRole("button", { name: /Page 3.*Subjunctive.*Texto de la página 3/ });

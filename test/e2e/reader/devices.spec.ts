@@ -1,5 +1,4 @@
 import { expect, getButton, signIn, test } from "@/test/e2e/support/app";
-
 import {
   createNumberedPages,
   expectPage,
@@ -11,7 +10,7 @@ import {
   seedDocument,
   seedPages,
   startReading,
-} from "./steps";
+} from "@/test/e2e/support/reader";
 
 async function signInAndDisconnect(page, learner) {
   // One response holds these few records, so they are all stored once Home shows.

@@ -1,7 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 
 import { expect, getButton, test } from "@/test/e2e/support/app";
-
 import {
   createNumberedPages,
   expectPage,
@@ -12,7 +11,7 @@ import {
   seedDocument,
   startReading,
   swipePage,
-} from "./steps";
+} from "@/test/e2e/support/reader";
 
 const VERTICAL_JAPANESE = { lang: "ja", theme: "cream", vertical: true };
 

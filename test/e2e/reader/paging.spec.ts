@@ -1,5 +1,4 @@
 import { expect, getButton, test } from "@/test/e2e/support/app";
-
 import {
   chooseMenuAction,
   createNumberedPages,
@@ -11,7 +10,7 @@ import {
   loadItem,
   startReading,
   swipePage,
-} from "./steps";
+} from "@/test/e2e/support/reader";
 
 test.use({ hasTouch: true });
 

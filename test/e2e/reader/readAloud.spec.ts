@@ -1,7 +1,6 @@
 import { installBrowserSpeech } from "@/test/doubles/browserSpeech";
 import { expect, getButton, test } from "@/test/e2e/support/app";
-
-import { expectPage, getWord, startReading, TRANSPARENT } from "./steps";
+import { expectPage, getWord, startReading, TRANSPARENT } from "@/test/e2e/support/reader";
 
 async function startReadingAloud(page, learner, pageTexts) {
   const speech = await installBrowserSpeech(page, "es-ES");

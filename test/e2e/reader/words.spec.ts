@@ -1,6 +1,5 @@
 import { expect, getButton, test } from "@/test/e2e/support/app";
-
-import { getWord, getWordSheet, startReading, TRANSPARENT } from "./steps";
+import { getWord, getWordSheet, startReading, TRANSPARENT } from "@/test/e2e/support/reader";
 
 test("a tap saves the word with its sentence and source", async ({ page, learner }) => {
   const pageTexts = ["Uno.", "Llovía. Inés bajaba al muelle. Era tarde."];

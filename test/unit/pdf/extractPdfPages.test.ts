@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { extractPdfPages } from "@/functions/pdf/extractPdfPages";
-import { createLockedPdf, createScannedPdf, createTextPdf } from "@/test/doubles/pdfFiles";
+import { createLockedPdf, createScannedPdf, createTextPdf } from "@/test/fixtures/pdfFiles";
 
 test.each([
   ["a scan", createScannedPdf, "pdf_no_text"],

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { createEncodedTokens } from "@/functions/text/tokenize";
-import { expect, getButton, getVisibleText, openTab, signIn } from "@/test/e2e/support/app";
 import { createItem } from "@/test/fixtures/records";
+
+import { expect, getButton, getVisibleText, openTab, signIn } from "./app";
 
 export const TRANSPARENT = "rgba(0, 0, 0, 0)";
 

@@ -10,7 +10,7 @@ import { useSession } from "@/src/hooks/useSession";
 const RETRY_INTERVAL_MS = 60_000;
 
 /** Has the server fail a PDF that a crash or a timeout left in the "processing" status. */
-export function useStalledImportExpiry(): void {
+export function StalledImportExpiryTask(): null {
   const { api } = useServices();
   const { store } = useSession();
   const now = useNow();
@@ -29,4 +29,5 @@ export function useStalledImportExpiry(): void {
     queryFn: stalledItemId ? () => expireImport(stalledItemId) : skipToken,
     refetchInterval: RETRY_INTERVAL_MS,
   });
+  return null;
 }

@@ -1,4 +1,4 @@
-import { expect, getButton } from "@/test/e2e/support/app";
+import { expect, getButton } from "./app";
 
 export async function openPdfImport(page) {
   await page.goto("/import?kind=pdf");
