@@ -14,11 +14,19 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/components"],
     testMatch: ["**/*.test.ts?(x)"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\."] : [],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      // The entry that Metro resolves. Jest takes `main`, whose compiled callbacks are not worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/test/components/support/nativeModuleMocks.ts",
     ],
+    setupFilesAfterEnv: ["<rootDir>/test/components/support/failOnConsoleOutput.ts"],
+    clearMocks: true,
     fakeTimers: { enableGlobally: true, doNotFake: ["queueMicrotask", "nextTick"] },
     transform: { "\\.[jt]sx?$": platformTransform, "\\.mjs$": platformTransform },
     transformIgnorePatterns: [

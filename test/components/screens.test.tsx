@@ -21,7 +21,7 @@ test.each(SIGNED_IN_SCREENS)("%s opens from the link /%s", async (_name, path, e
 test.each(SIGNED_OUT_SCREENS)(
   "%s opens signed out from the link /%s",
   async (_name, path, expectedText) => {
-    renderSignedOutApp(path);
+    await renderSignedOutApp(path);
 
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   },

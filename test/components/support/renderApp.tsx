@@ -6,20 +6,28 @@ import { Linking } from "react-native";
 import { App } from "@/app/App";
 import { AppError } from "@/core/errors";
 import { deriveProfileId } from "@/core/records/ids";
+import { saveMediaFile } from "@/src/services/mediaFiles";
 import { openAccountStore } from "@/src/storage/accountStore";
 import { MemoryMediaStore } from "@/test/doubles/MemoryMediaStore";
 import { createScreenRecords, resolvePath } from "@/test/fixtures/screens";
 
+function createUser() {
+  return { uid: randomUUID(), email: "ana@example.com", emailVerified: true };
+}
+
 function createAuth(currentUser) {
+  const listeners = new Set();
   const subscribe = (listener) => {
+    listeners.add(listener);
     listener(currentUser);
-    return () => {};
+    return () => listeners.delete(listener);
   };
   return {
     currentUser,
     onAuthStateChanged: subscribe,
     onIdTokenChanged: subscribe,
     authStateReady: async () => {},
+    signOut: async () => listeners.forEach((listener) => listener(null)),
   };
 }
 
@@ -42,9 +50,14 @@ export function renderSignedOutApp(path) {
   return renderAtPath(path, { auth: createAuth(null), api: createApi({}) });
 }
 
+export function renderAppWithoutProfile() {
+  const sync = () => ({ records: [], cursors: {}, has_more: false, rejected_count: 0 });
+  return renderAtPath("", { auth: createAuth(createUser()), api: createApi({ sync }) });
+}
+
 /** Launches the whole app from a link, for a new account that holds `createScreenRecords`. */
 export async function renderApp(path, handlers = {}) {
-  const user = { uid: randomUUID(), email: "ana@example.com", emailVerified: true };
+  const user = createUser();
   const store = await openAccountStore(user.uid);
   const recordIds = await store.write((transaction) => {
     transaction.create("profiles", deriveProfileId(user.uid), {
@@ -55,8 +68,9 @@ export async function renderApp(path, handlers = {}) {
     return createScreenRecords(transaction);
   });
   const mediaStore = new MemoryMediaStore();
-  await mediaStore.put("book.pdf", new Uint8Array(1));
-  const subscriptions = { getStatus: async () => ({ state: "not_purchased" }) };
+  await saveMediaFile(store, mediaStore, "book.pdf", new Uint8Array(1));
+  const getRefusal = async () => ({ state: "not_purchased" });
+  const subscriptions = { getStatus: getRefusal, purchase: getRefusal, restore: getRefusal };
 
   await renderAtPath(resolvePath(path, recordIds), {
     auth: createAuth(user),
@@ -64,4 +78,5 @@ export async function renderApp(path, handlers = {}) {
     mediaStore,
     subscriptions,
   });
+  return { store, mediaStore };
 }
