@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 
 const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
@@ -17,12 +16,12 @@ export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
 
-/** "9:41" today, "Mon" within a week, then "3 Jan" or "3 Jan 2026". */
+/** "9:41" today, "Mon" within a week, "3 Jan" within a year, then "3 Jan 2026". */
 export function formatPastTime(time: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount <= 0) return format(time, "H:mm");
   if (dayCount < 7) return format(time, "EEE");
-  return format(time, isSameYear(time, now) ? "d MMM" : "d MMM yyyy");
+  return format(time, dayCount < 365 ? "d MMM" : "d MMM yyyy");
 }
 
 /** "today", "tomorrow", "in 4 days" */

@@ -2,7 +2,7 @@ import type { LanguageCode } from "@/core/languages";
 
 // Format characters (soft hyphen, joiners, direction marks) and the Arabic tatweel only affect layout.
 const LAYOUT_CHARACTERS = /[\p{Cf}\u0640]/gu;
-const APOSTROPHES = /[\u2018\u2019\u02BC]/g;
+export const APOSTROPHES = /[\u00B4\u2018\u2019\u02BC]/g;
 const TYPOGRAPHIC_HYPHEN = /\u2010/g;
 const RUSSIAN_STRESS_MARKS = /[\u0300\u0301]/g;
 const LOWERCASE_LATIN_WORD = /^[a-zß-öø-ÿ]+$/;
@@ -20,8 +20,9 @@ export function termKey(term: string, lang: LanguageCode): string {
 
   const normalizedTerm = term
     .replace(LAYOUT_CHARACTERS, "")
-    .normalize("NFKC")
+    // Before NFKC, which decomposes U+00B4 into a space and a combining accent.
     .replace(APOSTROPHES, "'")
+    .normalize("NFKC")
     .replace(TYPOGRAPHIC_HYPHEN, "-")
     .replace(/\s+/g, " ")
     .trim();

@@ -6,6 +6,7 @@ import { hasLetter } from "./tokens";
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\p{Cf}]*/gu;
 const CHARACTER = /[\p{L}\p{N}]\p{M}*/gu;
+const INFLECTED_ENDING = /(?<=.)\p{Script=Hiragana}$/u;
 
 /** Korean is compared by character too, because its particles attach to the end of a word. */
 function splitUnits(text: string, lang: LanguageCode): (TextRange & { key: string })[] {
@@ -33,4 +34,14 @@ export function findTermRanges(text: string, term: string, lang: LanguageCode): 
 
 export function containsTerm(text: string, term: string, lang: LanguageCode): boolean {
   return findTermRanges(text, term, lang).length > 0;
+}
+
+/** Finds the first occurrence of `term`. An inflected Japanese word is found by its stem. */
+export function findTermOrStem(
+  text: string,
+  term: string,
+  lang: LanguageCode,
+): TextRange | undefined {
+  const stem = term.replace(INFLECTED_ENDING, "");
+  return findTermRanges(text, term, lang).at(0) ?? findTermRanges(text, stem, lang).at(0);
 }

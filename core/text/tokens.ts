@@ -1,5 +1,4 @@
-import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
-
+import { isUnspacedLanguage, type LanguageCode } from "../languages";
 import { areRangesOverlapping, findRanges, sliceRange, type TextRange } from "./ranges";
 
 /** A tappable word. Spaces, punctuation, emoji and bare numbers are not tokens. */
@@ -14,7 +13,8 @@ const LETTER = /\p{L}/u;
 // Soft hyphens and joiners are invisible parts of a word.
 const WORD_PART = String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}\u00AD\u200C\u200D\u2060]*`;
 const HYPHEN = String.raw`[-\u2010\u2011]`;
-const APOSTROPHE = String.raw`['\u2019]`;
+// Spanish and German keyboards often give an acute accent or an opening quote for an apostrophe.
+const APOSTROPHE = String.raw`['\u00B4\u2018\u2019]`;
 const WORD = `${WORD_PART}(?:(?:${HYPHEN}|${APOSTROPHE})${WORD_PART})*`;
 const UNSPACED_LETTER = String.raw`[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]`;
 const CHARACTER_OR_FOREIGN_WORD = String.raw`${UNSPACED_LETTER}\p{M}*|(?:(?!${UNSPACED_LETTER})[\p{L}\p{N}]\p{M}*)+`;

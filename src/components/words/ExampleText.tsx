@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText } from "react-native";
 
 import type { Word } from "@/core/records/types";
-import { findTermRange } from "@/core/words/termRange";
+import { findTermOrStem } from "@/core/text/termRanges";
 import { Text, type TextProps } from "@/src/components/ui/Text";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { FONTS } from "@/src/theme/typography";
@@ -15,7 +15,7 @@ export function ExampleText({ word, ...textProps }: ExampleTextProps): ReactElem
   const { example, term, lang } = word;
   if (!example) return null;
 
-  const { start, end } = findTermRange(example, term, lang) ?? { start: 0, end: 0 };
+  const { start, end } = findTermOrStem(example, term, lang) ?? { start: 0, end: 0 };
   return (
     <Text variant="reading" lang={lang} {...textProps}>
       {example.slice(0, start)}

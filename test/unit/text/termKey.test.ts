@@ -17,6 +17,7 @@ test.each([
   ["ru", "доро\u0301га", "дорога"],
   ["ar", "كتـــاب", "كتاب"],
   ["en", "can’t", "can't"],
+  ["en", "don´t", "don't"],
   ["es", " gato ", "gato"],
   ["ja", "ｺｰﾋｰ", "コーヒー"],
 ])("%s: %s and %s are one term", (lang, first, second) => {

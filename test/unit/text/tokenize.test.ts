@@ -21,6 +21,7 @@ test.each([
   ["fr", "L’école, l'école aujourd’hui", "L’ école l' école aujourd’hui"],
   ["fr", "jusqu'à l'arc-en-ciel", "jusqu' à l' arc-en-ciel"],
   ["it", "Dell'acqua e un’amica.", "Dell' acqua e un’ amica"],
+  ["de", "Wie geht´s? Gibt‘s Tee?", "Wie geht´s Gibt‘s Tee"],
   ["ru", "Кто-то ждёт.", "Кто-то ждёт"],
   ["de", "Er rief:»Komm!«(leise)", "Er rief Komm leise"],
   ["de", "Zei\u00ADtung, Auf\u200Clage", "Zei\u00ADtung Auf\u200Clage"],

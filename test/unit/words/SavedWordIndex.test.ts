@@ -2,9 +2,9 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { sliceRange } from "@/core/text/ranges";
+import { findTermOrStem } from "@/core/text/termRanges";
 import { getTokens } from "@/core/text/tokens";
 import { SavedWordIndex } from "@/core/words/SavedWordIndex";
-import { findTermRange } from "@/core/words/termRange";
 import { createMarksSelector } from "@/src/components/text/savedMarks";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
 import { createWord } from "@/test/fixtures/records";
@@ -71,5 +71,5 @@ test.each([
   ["es", "sol", "Solo vio el Sol.", "Sol"],
   ["ja", "食べる", "パンを食べた。", "食べ"],
 ])("finds the %s term %s in its example", (lang, term, example, expected) => {
-  expect(sliceRange(example, findTermRange(example, term, lang))).toBe(expected);
+  expect(sliceRange(example, findTermOrStem(example, term, lang))).toBe(expected);
 });
