@@ -9,8 +9,8 @@ import type { RecordStore } from "@/src/storage/RecordStore";
 import { storeMeaning } from "./meaningLookup";
 
 /** The words that this device no longer looks up by itself, because each attempt is an AI call. */
-const SKIPPED_WORD_IDS: LocalValue<string[]> = {
-  key: "meaningBackfillSkippedWordIds",
+export const SKIPPED_WORD_IDS: LocalValue<string[]> = {
+  key: "meaning-backfill-skipped-word-ids",
   schema: z.array(z.string()),
   defaultValue: [],
 };
@@ -19,9 +19,8 @@ const SKIPPED_WORD_IDS: LocalValue<string[]> = {
 const PERMANENT_ERROR_CODES: ErrorCode[] = ["ai_invalid_response", "invalid_input"];
 
 /** Returns the words that still need a look-up. */
-export function getWordsWithoutMeaning(store: RecordStore): Word[] {
-  const skippedIds = new Set(store.getLocalValue(SKIPPED_WORD_IDS));
-  return store.getRecords("words").filter((word) => !word.translation && !skippedIds.has(word.id));
+export function getWordsWithoutMeaning(words: readonly Word[], skippedIds: string[]): Word[] {
+  return words.filter((word) => !word.translation && !skippedIds.includes(word.id));
 }
 
 function skipWord(store: RecordStore, wordId: string): Promise<void> {

@@ -66,11 +66,12 @@ export class WordSelection extends Observable {
     const selectedWord = this.setRange({ passage, range: token, isResized: false });
     this.createdWord = null;
     this.shouldSaveOnResize = shouldSaveOnSelect;
-    if (shouldSaveOnSelect)
+    if (shouldSaveOnSelect) {
       void this.write((transaction) => this.createWord(transaction, selectedWord));
+    }
   }
 
-  /** Extends or shrinks the selection. The new term replaces a word that the selection added. */
+  /** The term in `range` replaces a word that the selection added, and inherits its star. */
   resize(range: TextRange): void {
     if (!this.selectedWord) return;
     this.setRange({ passage: this.selectedWord.passage, range, isResized: true });
@@ -82,9 +83,12 @@ export class WordSelection extends Observable {
     if (!selectedWord) return;
     this.shouldSaveOnResize = true;
     await this.write((transaction) => {
-      if (this.createdWord?.id === selectedWord.wordId && this.getCreatedWord()) return;
+      const replacedWord = this.getCreatedWord();
+      if (replacedWord?.id === selectedWord.wordId) return;
       this.deleteCreatedWord(transaction);
       this.createWord(transaction, selectedWord);
+      if (replacedWord?.starred)
+        transaction.update("words", selectedWord.wordId, { starred: true });
     });
   }
 

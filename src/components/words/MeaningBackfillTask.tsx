@@ -3,10 +3,14 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 
 import { useIsAppActive } from "@/src/hooks/useIsAppActive";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
-import { useStoreSelector } from "@/src/hooks/useRecords";
+import { useLocalValue, useRecords } from "@/src/hooks/useRecords";
 import { useServices } from "@/src/hooks/useServices";
 import { useSession } from "@/src/hooks/useSession";
-import { backfillMeaning, getWordsWithoutMeaning } from "@/src/services/meaningBackfill";
+import {
+  backfillMeaning,
+  getWordsWithoutMeaning,
+  SKIPPED_WORD_IDS,
+} from "@/src/services/meaningBackfill";
 import { createMeaningQuery } from "@/src/services/meaningLookup";
 
 // Longer than a step of extending a selection, which saves a word only to replace it.
@@ -27,11 +31,9 @@ function BackfillLoop(): null {
   const queryClient = useQueryClient();
   const [failureCount, setFailureCount] = useState(0);
 
+  const words = getWordsWithoutMeaning(useRecords("words"), useLocalValue(SKIPPED_WORD_IDS));
   // Each failure moves on to the next word, so that one word cannot block the others.
-  const word = useStoreSelector(() => {
-    const words = getWordsWithoutMeaning(store);
-    return words.at(failureCount % words.length);
-  });
+  const word = words.at(failureCount % words.length);
 
   const backfillWord = useEffectEvent(() => {
     if (!word) return;

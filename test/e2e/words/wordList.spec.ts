@@ -1,8 +1,7 @@
 import { readFile } from "node:fs/promises";
 
-import { expect, getButton, getVisibleText, test } from "@/test/e2e/support/app";
-
-import { getField, getWordRows, openWordList } from "./support";
+import { expect, getButton, getVisibleText, test } from "../support/app";
+import { getField, getWordRows, openWordList } from "../support/words";
 
 const WORDS = {
   árbol: { translation: "tree", box: 3, score: 45, reviews: 7, lapses: 1 },

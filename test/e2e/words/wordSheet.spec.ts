@@ -1,6 +1,5 @@
-import { expect, getButton, openTab, test } from "@/test/e2e/support/app";
-
-import { getField, getWordRows, getWordSheet, openReader } from "./support";
+import { expect, getButton, openTab, test } from "../support/app";
+import { getField, getWordRows, getWordSheet, openReader } from "../support/words";
 
 const TEXT = "El caballo relincha.";
 

@@ -78,6 +78,17 @@ test("a phrase replaces the word that the tap added", async () => {
   expect(await getWords()).toMatchObject([{ term: "gato negro" }]);
 });
 
+test("a phrase inherits the star of the word that it replaces", async () => {
+  const { store, selection, tapWord, getWords } = await createSelection();
+  tapWord("gato");
+  const [{ id }] = await getWords();
+  await store.write((transaction) => transaction.update("words", id, { starred: true }));
+
+  selection.resize(PHRASE_RANGE);
+
+  expect(await getWords()).toMatchObject([{ term: "gato negro", starred: true }]);
+});
+
 test("a phrase does not replace a word that the learner went on to edit", async () => {
   const { selection, tapWord, getWords } = await createSelection({ shouldSaveOnSelect: false });
   tapWord("gato");

@@ -2,7 +2,11 @@ import { expect, test } from "vitest";
 
 import { AppError } from "@/core/errors";
 import { deriveProfileId } from "@/core/records/ids";
-import { backfillMeaning, getWordsWithoutMeaning } from "@/src/services/meaningBackfill";
+import {
+  backfillMeaning,
+  getWordsWithoutMeaning,
+  SKIPPED_WORD_IDS,
+} from "@/src/services/meaningBackfill";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
 import { createWord } from "@/test/fixtures/records";
 
@@ -24,6 +28,10 @@ async function openStoreWithWord() {
   return { store, word: store.getRecord("words", wordId) };
 }
 
+function getPendingWords(store) {
+  return getWordsWithoutMeaning(store.getRecords("words"), store.getLocalValue(SKIPPED_WORD_IDS));
+}
+
 test("a word without a translation gets its meaning", async () => {
   const { store, word } = await openStoreWithWord();
 
@@ -40,7 +48,7 @@ test.each([
 
   await backfillMeaning(store, word, lookUpWord);
 
-  expect(getWordsWithoutMeaning(store)).toEqual([]);
+  expect(getPendingWords(store)).toEqual([]);
 });
 
 test.each(["network_unavailable", "allowance_exceeded"])(
@@ -51,7 +59,7 @@ test.each(["network_unavailable", "allowance_exceeded"])(
     const backfill = backfillMeaning(store, word, () => Promise.reject(new AppError(code)));
 
     await expect(backfill).rejects.toMatchObject({ code });
-    expect(getWordsWithoutMeaning(store)).toEqual([word]);
+    expect(getPendingWords(store)).toEqual([word]);
   },
 );
 

@@ -1,5 +1,6 @@
-import { expect, openTab, signIn } from "@/test/e2e/support/app";
 import { createItem, createPage, createWord } from "@/test/fixtures/records";
+
+import { expect, openTab, signIn } from "./app";
 
 export function getWordRows(page) {
   return page.getByRole("button", { name: /, box \d, score/ });
