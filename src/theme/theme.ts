@@ -42,7 +42,7 @@ export function createTheme(options: ThemeOptions): Theme {
       ink: isDark ? accent.inkDark : accent.ink,
       // For bars, petals and outlines, where `fill` lacks contrast against a dark surface.
       graphic: isDark ? accent.inkDark : accent.fill,
-      scrim: "rgba(14, 12, 20, 0.45)",
+      scrim: isDark ? "rgba(0, 0, 0, 0.7)" : "rgba(14, 12, 20, 0.45)",
     },
   };
 }

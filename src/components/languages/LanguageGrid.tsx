@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: CARD_RADIUS,
   },
-  greeting: { fontSize: 25 },
+  greeting: { fontSize: 23 },
 });

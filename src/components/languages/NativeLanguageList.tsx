@@ -23,9 +23,9 @@ export function NativeLanguageList({
   onSelect,
 }: NativeLanguageListProps): ReactElement {
   const [query, setQuery] = useState("");
-  // Only the initial selection leads the list, so that rows do not move under the finger.
-  const [leadingCode] = useState(selectedCode);
-  const codes = [...new Set([leadingCode, ...CODES_BY_NAME])].filter((code) =>
+  // Only the initial selection is listed first, so that selecting a row does not reorder the list.
+  const [initialCode] = useState(selectedCode);
+  const codes = [...new Set([initialCode, ...CODES_BY_NAME])].filter((code) =>
     matchesQuery(code, query),
   );
 
@@ -46,16 +46,19 @@ export function NativeLanguageList({
         </Text>
       ) : (
         <RowGroup role="radiogroup" aria-label="Native language">
-          {codes.map((code) => (
-            <RadioRow
-              key={code}
-              title={NATIVE_LANGUAGES[code].name}
-              subtitle={NATIVE_LANGUAGES[code].ownName}
-              subtitleLang={code}
-              isSelected={code === selectedCode}
-              onPress={() => onSelect(code)}
-            />
-          ))}
+          {codes.map((code) => {
+            const { name, ownName } = NATIVE_LANGUAGES[code];
+            return (
+              <RadioRow
+                key={code}
+                title={name}
+                subtitle={ownName === name ? undefined : ownName}
+                subtitleLang={code}
+                isSelected={code === selectedCode}
+                onPress={() => onSelect(code)}
+              />
+            );
+          })}
         </RowGroup>
       )}
     </>

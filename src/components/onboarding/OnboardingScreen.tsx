@@ -16,6 +16,7 @@ import { ProgressHeader } from "@/src/components/ui/ProgressHeader";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import { useAndroidBack } from "@/src/hooks/useAndroidBack";
 import { useServices } from "@/src/hooks/useServices";
 import { useWrite } from "@/src/hooks/useWrite";
@@ -58,6 +59,7 @@ export function OnboardingScreen(): ReactElement {
   ];
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
+  useAnnouncement(step.title);
 
   const createProfile = (target_lang: LanguageCode): Promise<boolean> =>
     write((transaction) =>

@@ -7,6 +7,7 @@ import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { ErrorBanner } from "@/src/components/ui/ErrorBanner";
 import { FormTextField } from "@/src/components/ui/FormTextField";
 import { ListRow } from "@/src/components/ui/ListRow";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
 
 const formSchema = z.object({
   confirmation: z
@@ -16,10 +17,17 @@ const formSchema = z.object({
 });
 
 export function DeleteAccountRow(): ReactElement {
+  const isOnline = useIsOnline();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <ListRow title="Delete account" titleColor="bad" onPress={() => setIsDialogOpen(true)} />
+      <ListRow
+        title="Delete account"
+        titleColor="bad"
+        subtitle={isOnline ? undefined : "Needs a connection"}
+        disabled={!isOnline}
+        onPress={() => setIsDialogOpen(true)}
+      />
       {isDialogOpen && <DeleteAccountDialog onCancel={() => setIsDialogOpen(false)} />}
     </>
   );

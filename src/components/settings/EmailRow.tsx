@@ -7,6 +7,7 @@ import { Button } from "@/src/components/ui/Button";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { Text } from "@/src/components/ui/Text";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useServices } from "@/src/hooks/useServices";
 import { useToast } from "@/src/hooks/useToast";
 
@@ -22,6 +23,7 @@ export function EmailRow(): ReactElement {
 function UnconfirmedEmailRow({ email }: { email: string }): ReactElement {
   const { api, auth } = useServices();
   const { showToast, showError } = useToast();
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const codeRequest = useCodeRequest(() => setIsSheetOpen(true));
 
@@ -40,6 +42,7 @@ function UnconfirmedEmailRow({ email }: { email: string }): ReactElement {
           <Button
             label="Confirm"
             isCompact
+            disabled={!isOnline}
             isLoading={codeRequest.isPending}
             onPress={() => codeRequest.mutate(email, { onError: showError })}
           />

@@ -19,7 +19,11 @@ export function FirstSyncScreen(): ReactElement {
 
   if (!errorCode) return <StartupScreen message="Getting your account…" />;
   return (
-    <StartupErrorScreen error={new AppError(errorCode)} onRetry={() => syncEngine.requestSync()}>
+    <StartupErrorScreen
+      error={new AppError(errorCode)}
+      isRetrying={syncStatus.isSyncing}
+      onRetry={() => syncEngine.requestSync()}
+    >
       <Button label="Sign out" variant="text" onPress={() => signOut(auth)} />
     </StartupErrorScreen>
   );

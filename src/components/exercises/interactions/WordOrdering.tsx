@@ -32,7 +32,7 @@ export function WordOrdering({
       <Card role="group" aria-label="Your sentence" style={[rowStyle, styles.sentence]}>
         {placedIndexes.length === 0 && (
           <Text color="muted" isCentered style={styles.hint}>
-            Tap the words in order
+            {result ? "You skipped this one" : "Tap the words in order"}
           </Text>
         )}
         {placedIndexes.map((index) => (
@@ -72,7 +72,7 @@ export function WordOrdering({
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   rightToLeft: { flexDirection: "row-reverse" },
-  // Three rows high from the start, so that the tiles below do not move under the finger.
+  // Three rows high from the start, so that placing a tile does not shift the ones below.
   sentence: { minHeight: 178, padding: 12, alignContent: "flex-start" },
   hint: { flex: 1, marginTop: 64 },
   bank: { justifyContent: "center", marginTop: 8 },
