@@ -39,7 +39,7 @@ export function SessionProvider({
   useEffect(() => {
     if (!session || !isOnline) return;
     if (!isAppActive) {
-      // Pushes what is waiting before the system suspends the app.
+      // Pushes the outbox before the system suspends the app.
       if (session.store.getUnsentChangeCount() > 0) session.syncEngine.requestSync();
       return;
     }

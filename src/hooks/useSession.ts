@@ -3,7 +3,7 @@ import { createContext, use, useSyncExternalStore } from "react";
 import type { SyncEngine, SyncStatus } from "@/src/services/SyncEngine";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
-/** What exists while a learner is signed in. */
+/** The signed-in account's store and its sync engine. */
 export type Session = { store: RecordStore; syncEngine: SyncEngine };
 
 export const SessionContext = createContext<Session | null>(null);

@@ -13,7 +13,7 @@ export type ChatNoticeProps = {
   onSelectSentence: (sentence: string) => void;
 };
 
-/** What an entry point hands to the app. */
+/** The dependencies that an entry point injects. */
 export type AppServices = {
   auth: Auth;
   api: FunctionsClient;

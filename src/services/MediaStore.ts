@@ -1,4 +1,4 @@
-/** Holds original files, such as imported PDFs. An entry point may hand an implementation in. */
+/** Holds original files, such as imported PDFs. An entry point may inject an implementation. */
 export type MediaStore = {
   put(key: string, bytes: Uint8Array): Promise<void>;
   /** Resolves to null if the store does not hold `key`. */

@@ -3,8 +3,8 @@ import type { PlanId } from "@/core/plans";
 export type SubscriptionStatus = { state: "active"; planId: PlanId } | { state: "not_purchased" };
 
 /**
- * The app store's view of the signed-in learner's plan. An entry point may hand an implementation
- * in. It is for display only: the server takes the allowance from `entitlements/{uid}`.
+ * The app store's view of the signed-in learner's plan. An entry point may inject an implementation.
+ * It is for display only: the server takes the allowance from `entitlements/{uid}`.
  */
 export type Subscriptions = {
   getStatus(): Promise<SubscriptionStatus>;

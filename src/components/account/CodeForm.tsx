@@ -22,16 +22,16 @@ type CodeFormProps = {
 };
 
 export function CodeForm({ email, submitLabel, onSubmit }: CodeFormProps): ReactElement {
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     formSchema,
     { code: "" },
     ({ code }) => onSubmit(code),
   );
   return (
     <>
-      <CodeField control={form.control} name="code" onSubmitEditing={submit} />
+      <CodeField control={form.control} name="code" onSubmitEditing={submitForm} />
       <ErrorBanner error={formError} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
       <ResendCodeButton email={email} />
     </>
   );

@@ -16,7 +16,7 @@ const formSchema = z.object({ email: emailSchema, password: newPasswordSchema })
 
 export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">): ReactElement {
   const { auth } = useServices();
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     formSchema,
     { email: route.params?.email ?? "", password: "" },
     ({ email, password }) => createUserWithEmailAndPassword(auth, email, password),
@@ -33,9 +33,9 @@ export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">): Re
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <PasswordField control={form.control} name="password" isNew onSubmitEditing={submit} />
+      <PasswordField control={form.control} name="password" isNew onSubmitEditing={submitForm} />
       <ErrorBanner error={formError} />
-      <Button label="Create account" isLoading={isSubmitting} onPress={submit} />
+      <Button label="Create account" isLoading={isSubmitting} onPress={submitForm} />
     </AuthStep>
   );
 }

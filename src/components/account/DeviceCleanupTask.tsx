@@ -6,7 +6,7 @@ import { useServices } from "@/src/hooks/useServices";
 import { clearDeletedAccounts } from "@/src/services/accountData";
 import { cancelReminder } from "@/src/services/reminder";
 
-/** Removes what ended sessions left on this device: the reminder, and a deleted account's data. */
+/** Cancels the reminder while signed out, and clears the local data of deleted accounts. */
 export function DeviceCleanupTask({ userId }: { userId: string | null }): null {
   const services = useServices();
   const isOnline = useIsOnline();

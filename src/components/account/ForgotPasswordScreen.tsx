@@ -14,7 +14,7 @@ import { useAuthForm } from "./useAuthForm";
 export function ForgotPasswordScreen({ route }: ScreenProps<"ForgotPassword">): ReactElement {
   const { api } = useServices();
   const [recipientEmail, setRecipientEmail] = useState<string>();
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     requestSignInCodeContract.input,
     { email: route.params?.email ?? "" },
     async ({ email }) => {
@@ -29,9 +29,9 @@ export function ForgotPasswordScreen({ route }: ScreenProps<"ForgotPassword">): 
       title="Reset your password"
       description="We'll email you a code, and then you choose a new password."
     >
-      <EmailField control={form.control} name="email" onSubmitEditing={submit} />
+      <EmailField control={form.control} name="email" onSubmitEditing={submitForm} />
       <ErrorBanner error={formError} />
-      <Button label="Send code" isLoading={isSubmitting} onPress={submit} />
+      <Button label="Send code" isLoading={isSubmitting} onPress={submitForm} />
     </AuthStep>
   );
 }

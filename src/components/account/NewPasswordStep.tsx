@@ -21,7 +21,7 @@ export function NewPasswordStep({ token }: { token: string }): ReactElement {
   const { auth } = useServices();
   const { showToast } = useToast();
 
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     formSchema,
     { password: "" },
     async ({ password }) => {
@@ -47,10 +47,10 @@ export function NewPasswordStep({ token }: { token: string }): ReactElement {
         name="password"
         label="New password"
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError ?? signInError} />
-      <Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
+      <Button label="Save and sign in" isLoading={isSubmitting} onPress={submitForm} />
       <Button
         label="Continue without a password"
         variant="text"

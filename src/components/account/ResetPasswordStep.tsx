@@ -18,7 +18,7 @@ const formSchema = z.object({ code: codeSchema, password: newPasswordSchema });
 
 export function ResetPasswordStep({ email }: { email: string }): ReactElement {
   const { api, auth } = useServices();
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     formSchema,
     { code: "", password: "" },
     async ({ code, password: new_password }) => {
@@ -40,10 +40,10 @@ export function ResetPasswordStep({ email }: { email: string }): ReactElement {
         name="password"
         label="New password"
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
+      <Button label="Save and sign in" isLoading={isSubmitting} onPress={submitForm} />
       <ResendCodeButton email={email} />
     </AuthStep>
   );

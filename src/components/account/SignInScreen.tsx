@@ -19,7 +19,7 @@ import { Wordmark } from "./Wordmark";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { auth } = useServices();
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     passwordSignInSchema,
     { email: "", password: "" },
     ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
@@ -49,9 +49,14 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus("password")}
         />
-        <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
+        <PasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
         <ErrorBanner error={formError ?? codeRequest.error} />
-        <Button label="Sign in" isLoading={isSubmitting} onPress={submit} style={styles.submit} />
+        <Button
+          label="Sign in"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+          style={styles.submitButton}
+        />
         <Button
           label="Email me a code"
           variant="secondary"
@@ -83,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: 28,
   },
-  submit: { marginTop: 4 },
+  submitButton: { marginTop: 4 },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
 });

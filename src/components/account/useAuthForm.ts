@@ -23,7 +23,7 @@ const FIELD_NAMES_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
 
 type AuthForm<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   /** A failure that belongs to no field. */
   formError: AppError | null;
@@ -47,9 +47,9 @@ export function useAuthForm<Values extends FieldValues>(
     },
   });
 
-  const submit = (): void => {
+  const submitForm = (): void => {
     if (!isPending) void form.handleSubmit((values) => mutate(values))();
   };
   const isFieldError = error !== null && error.code in FIELD_NAMES_BY_ERROR_CODE;
-  return { form, submit, isSubmitting: isPending, formError: isFieldError ? null : error };
+  return { form, submitForm, isSubmitting: isPending, formError: isFieldError ? null : error };
 }

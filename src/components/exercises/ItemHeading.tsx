@@ -11,7 +11,7 @@ type ItemHeadingProps = {
   onSkip: (() => void) | undefined;
 };
 
-/** Skipping is offered up here, where a double tap on Continue cannot reach it. */
+/** The skip button is in the heading, so that a double tap on Continue cannot press it. */
 export function ItemHeading({ title, onSkip }: ItemHeadingProps): ReactElement {
   return (
     <View style={styles.row}>

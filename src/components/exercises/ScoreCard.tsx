@@ -13,27 +13,27 @@ export function formatScore({ correct, total }: ExerciseAttempt): string {
   return `${correct} of ${total} right`;
 }
 
-function getEncouragement(correctShare: number): string {
-  if (correctShare === 1) return "A perfect set.";
-  if (correctShare >= 0.7) return "Well done. Most of it has stuck.";
-  return correctShare >= 0.4
+function getEncouragement(correctRatio: number): string {
+  if (correctRatio === 1) return "A perfect set.";
+  if (correctRatio >= 0.7) return "Well done. Most of it has stuck.";
+  return correctRatio >= 0.4
     ? "You're getting there."
     : "A tough one. The next try will be easier.";
 }
 
 export function ScoreCard({ attempt }: { attempt: ExerciseAttempt }): ReactElement {
   const { colors } = useTheme();
-  const correctShare = attempt.correct / attempt.total;
+  const correctRatio = attempt.correct / attempt.total;
   useAnnouncement(formatScore(attempt));
 
   return (
     <View aria-live="polite" style={[styles.card, { backgroundColor: colors.fill }]}>
-      <Petals filledCount={Math.floor(correctShare * BOX_COUNT)} size={80} color="onFill" />
+      <Petals filledCount={Math.floor(correctRatio * BOX_COUNT)} size={80} color="onFill" />
       <Text variant="display" role="heading" color="onFill" isCentered style={styles.score}>
         {formatScore(attempt)}
       </Text>
       <Text color="onFill" isCentered>
-        {getEncouragement(correctShare)}
+        {getEncouragement(correctRatio)}
       </Text>
     </View>
   );

@@ -42,7 +42,7 @@ export function ReviewCard({ word }: { word: Word }): ReactElement {
         isFlipped && !isMotionReduced && FLIP_ANIMATION,
       ]}
     >
-      {/* A larger target for fingers. Keyboards and screen readers use the button inside. */}
+      {/* A larger touch target. Keyboards and screen readers use the button inside. */}
       <Pressable accessible={false} tabIndex={-1} onPress={flipCard} style={styles.face}>
         <Petals filledCount={word.box} size={44} />
         <Text

@@ -35,7 +35,7 @@ export function DeleteAccountRow(): ReactElement {
 
 function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const deletion = useAccountDeletion();
-  const { form, submit, isSubmitting, formError } = useAuthForm(
+  const { form, submitForm, isSubmitting, formError } = useAuthForm(
     formSchema,
     { confirmation: "" },
     () => deletion.mutateAsync(),
@@ -47,7 +47,7 @@ function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactEleme
       message="All your words, conversations, library and progress will be erased, on every device. This can't be undone."
       confirmLabel="Delete everything"
       isConfirming={isSubmitting}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={() => {
         // A deletion that has started cannot be cancelled.
         if (!isSubmitting) onCancel();

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
-/** Room above the keyboard for a `Footer` and a field's error line. */
-const FOCUSED_FIELD_CLEARANCE = 124;
+/** Distance from the keyboard to the focused field: a `Footer` plus the field's error line. */
+const FOCUSED_FIELD_OFFSET = 124;
 
 /** The scrolling body of a screen, with its margins. It keeps the focused field in view. */
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
@@ -14,8 +14,8 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
-      // `Screen` has already made room for the keyboard, so this cancels the scroll view's own inset.
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      // `Screen` already shrinks by the keyboard's height, so this cancels the scroll view's inset.
       extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -1,10 +1,14 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Text, type TextProps } from "./Text";
+import { Text } from "./Text";
 
-export function SectionTitle({ style, ...props }: TextProps): ReactElement {
-  return <Text variant="heading" role="heading" {...props} style={[styles.title, style]} />;
+export function SectionTitle({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Text variant="heading" role="heading" style={styles.title}>
+      {children}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

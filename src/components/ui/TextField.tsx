@@ -11,7 +11,7 @@ import { Text } from "./Text";
 import { getDirectionStyle, getLanguageProps } from "./textLanguage";
 import { useAnnouncement } from "./useAnnouncement";
 
-export type TextFieldProps = TextInputProps & {
+export type TextFieldProps = Omit<TextInputProps, "onFocus"> & {
   label: string;
   /** Keeps the label for screen readers only, and drops the outline. For fields on the canvas. */
   isLabelHidden?: boolean;
@@ -32,7 +32,6 @@ export function TextField({
   icon,
   trailing,
   style,
-  onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
@@ -63,10 +62,7 @@ export function TextField({
           keyboardAppearance={isDark ? "dark" : "light"}
           {...getLanguageProps(valueLang)}
           {...props}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

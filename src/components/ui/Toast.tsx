@@ -21,7 +21,7 @@ import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_CLEARANCE = 68;
+const HEADER_HEIGHT = 68;
 
 type Toast = { message: string; action?: ToastAction };
 
@@ -81,7 +81,7 @@ export function ToastOutlet(): ReactElement | null {
 
   if (!toast || outletId !== activeOutletId) return null;
   return (
-    <View style={[styles.outlet, { top: top + HEADER_CLEARANCE }]}>
+    <View style={[styles.outlet, { top: top + HEADER_HEIGHT }]}>
       <FadeIn
         key={toast.message}
         offsetY={-12}

@@ -26,8 +26,8 @@ export function OptionList({
   );
 
   const getOptionState = (option: string): OptionState => {
-    if (result && option === answer) return "right";
-    return option === result?.response ? "wrong" : "plain";
+    if (result && option === answer) return "correct";
+    return option === result?.response ? "incorrect" : "plain";
   };
 
   return options.map((option, index) => (

@@ -33,7 +33,7 @@ export function ReadingMatching({
 
   const getChoiceState = (index: number): OptionState => {
     if (!result) return "placed";
-    return choices[index] === meanings[index] ? "right" : "wrong";
+    return choices[index] === meanings[index] ? "correct" : "incorrect";
   };
 
   return (

@@ -24,7 +24,7 @@ export function WordOrdering({
     lang,
   );
   const rowStyle = [styles.tiles, isRightToLeft(lang) && styles.rightToLeft];
-  const gradedState = result?.verdict === "incorrect" ? "wrong" : "right";
+  const gradedState = result?.verdict === "incorrect" ? "incorrect" : "correct";
 
   return (
     <InteractionLayout response={isComplete ? sentence : ""} result={result} onSubmit={onSubmit}>

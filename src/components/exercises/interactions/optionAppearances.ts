@@ -1,7 +1,7 @@
 import type { IconName } from "@/src/components/ui/Icon";
 import type { ColorName } from "@/src/theme/theme";
 
-export type OptionState = "plain" | "placed" | "right" | "wrong";
+export type OptionState = "plain" | "placed" | "correct" | "incorrect";
 
 type OptionAppearance = {
   background: ColorName;
@@ -13,13 +13,13 @@ type OptionAppearance = {
 export const OPTION_APPEARANCES: Record<OptionState, OptionAppearance> = {
   plain: { background: "card", border: "card", foreground: "text" },
   placed: { background: "tint", border: "tint", foreground: "ink" },
-  right: {
+  correct: {
     background: "goodTint",
     border: "good",
     foreground: "good",
     mark: { icon: "check", label: "right answer" },
   },
-  wrong: {
+  incorrect: {
     background: "badTint",
     border: "bad",
     foreground: "bad",
