@@ -1,47 +1,71 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import {
   createScreenRecords,
   resolvePath,
   SIGNED_IN_SCREENS,
   SIGNED_OUT_SCREENS,
+  VIDEO_URL,
 } from "@/test/fixtures/screens";
 
 import { expect, getVisibleText, signIn, test } from "./support/app";
 
-async function findSeriousViolations(page, screens, recordIds = {}) {
-  const descriptions = [];
+/** Only colours differ in dark mode, so only the rules about colour run again. */
+const AXE_OPTIONS_BY_COLOR_SCHEME = {
+  light: {},
+  dark: { runOnly: ["color-contrast", "link-in-text-block"] },
+};
+
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The media query's listeners run in the next frame, and React renders in a task after it.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestIdleCallback);
+  });
+}
+
+function findSeriousViolations(page, axeOptions) {
+  return page.evaluate(async (options) => {
+    const { violations } = await window.axe.run({ ...options, resultTypes: ["violations"] });
+    return violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  }, axeOptions);
+}
+
+/** Opens each screen, and describes its axe violations and its console errors and warnings. */
+async function findProblems(page, screens, recordIds = {}) {
+  const problems = [];
+  page.on("console", (message) => {
+    const isProblem = message.type() === "error" || message.type() === "warning";
+    if (isProblem) problems.push(`${page.url()} console: ${message.text()}`);
+  });
+  await page.addInitScript({ path: require.resolve("axe-core/axe.min.js") });
+
   for (const [, path, loadedText] of screens) {
     await page.goto(`/${resolvePath(path, recordIds)}`);
     await expect(getVisibleText(page, loadedText).first()).toBeVisible();
 
-    // Legacy mode runs in the page itself, without opening a second one for each screen.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    for (const { id, impact, nodes } of violations) {
-      if (impact === "serious" || impact === "critical")
-        descriptions.push(`/${path} ${id}: ${nodes[0].html}`);
+    for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_COLOR_SCHEME)) {
+      await setColorScheme(page, colorScheme);
+      const violations = await findSeriousViolations(page, axeOptions);
+      problems.push(...violations.map((violation) => `/${path} ${colorScheme} ${violation}`));
     }
   }
-  return descriptions;
+  return problems;
 }
 
-for (const colorScheme of ["light", "dark"]) {
-  test.describe(`in ${colorScheme} mode`, () => {
-    test.use({ colorScheme });
-    test.slow();
+test("the signed-out screens pass axe and log no errors", async ({ page }) => {
+  expect(await findProblems(page, SIGNED_OUT_SCREENS)).toEqual([]);
+});
 
-    test("axe finds nothing serious on the signed-out screens", async ({ page }) => {
-      expect(await findSeriousViolations(page, SIGNED_OUT_SCREENS)).toEqual([]);
-    });
-
-    test("axe finds nothing serious on the signed-in screens", async ({ page, learner }) => {
-      let recordIds;
-      await learner.seed((transaction) => {
-        recordIds = createScreenRecords(transaction);
-      });
-      await signIn(page, learner);
-
-      expect(await findSeriousViolations(page, SIGNED_IN_SCREENS, recordIds)).toEqual([]);
-    });
+test("the signed-in screens pass axe and log no errors", async ({ page, learner }) => {
+  test.slow();
+  let recordIds;
+  await learner.seed((transaction) => {
+    recordIds = createScreenRecords(transaction);
   });
-}
+  await page.route(VIDEO_URL, (route) => route.fulfill({ path: "dev/video/media/square.mp4" }));
+  await signIn(page, learner);
+
+  expect(await findProblems(page, SIGNED_IN_SCREENS, recordIds)).toEqual([]);
+});
