@@ -18,7 +18,18 @@ test.each([
   expect(notificationAsync.mock.calls).toEqual([[expectedType]]);
 });
 
-test("turning a card announces its meaning", async () => {
+test("flipping a card shows its meaning and example", async () => {
+  await renderApp("review");
+  const flipButton = await screen.findByText("Show meaning");
+  expect(screen.queryByText("lighthouse")).not.toBeOnTheScreen();
+
+  await userEvent.press(flipButton);
+
+  expect(screen.getByText("lighthouse")).toBeOnTheScreen();
+  expect(screen.getByText("Vamos al faro.")).toBeOnTheScreen();
+});
+
+test("flipping a card announces its meaning", async () => {
   await renderApp("review");
 
   await userEvent.press(await screen.findByText("Show meaning"));

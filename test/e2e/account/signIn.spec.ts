@@ -33,7 +33,7 @@ test("a new account goes straight to onboarding", async ({ page }) => {
   await expect(page.getByText("Which language do you know best?")).toBeVisible();
 });
 
-test("the session outlasts a restart while no request gets an answer", async ({
+test("the session persists across a restart while no request gets a response", async ({
   page,
   learner,
 }) => {

@@ -17,7 +17,7 @@ test.beforeEach(async ({ page, learner }) => {
   await expect(page.getByText("1 change is waiting to be sent.")).toBeVisible();
 });
 
-test("signing out sends what is waiting, then clears the device", async ({ page, learner }) => {
+test("signing out pushes the outbox, then clears the device", async ({ page, learner }) => {
   await page.unroute("**/sync");
   await getButton(page, "Sign out").click();
   await getButton(page.getByRole("dialog"), "Sign out").click();

@@ -14,7 +14,10 @@ async function openSetForWord(page, learner, types, term = "faro") {
   return items;
 }
 
-test("a right answer counts as Knew, once even after a double click", async ({ page, learner }) => {
+test("a correct answer counts as Knew, once even after a double click", async ({
+  page,
+  learner,
+}) => {
   await openSetForWord(page, learner, ["gap_fill"]);
 
   await getButton(page, "faro").dblclick();
@@ -23,7 +26,7 @@ test("a right answer counts as Knew, once even after a double click", async ({ p
   await expect.poll(() => learner.getRecords("words")).toMatchObject([{ box: 3, reviews: 1 }]);
 });
 
-test("a wrong answer is explained and leaves the word alone", async ({ page, learner }) => {
+test("an incorrect answer is explained, and the word is unchanged", async ({ page, learner }) => {
   await openSetForWord(page, learner, ["gap_fill"]);
 
   await getButton(page, "gato").click();
