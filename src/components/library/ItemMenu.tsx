@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import type { LibraryItem } from "@/core/records/types";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
-import { MenuRow } from "@/src/components/ui/MenuSheet";
+import { MenuRow } from "@/src/components/ui/MenuRow";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { useWrite } from "@/src/hooks/useWrite";
 

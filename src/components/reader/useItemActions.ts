@@ -1,5 +1,5 @@
 import type { LibraryItem } from "@/core/records/types";
-import type { MenuAction } from "@/src/components/ui/MenuSheet";
+import type { MenuAction } from "@/src/components/ui/MenuRow";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useServices } from "@/src/hooks/useServices";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";

@@ -5,7 +5,7 @@ import type { Word } from "@/core/records/types";
 import { formatCount } from "@/core/text/format";
 import { formatAnkiCsv, formatSpreadsheetCsv } from "@/core/words/wordsCsv";
 import { IconButton } from "@/src/components/ui/IconButton";
-import { MenuRow } from "@/src/components/ui/MenuSheet";
+import { MenuRow } from "@/src/components/ui/MenuRow";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { useToast } from "@/src/hooks/useToast";
 import { exportCsvFile } from "@/src/services/csvExport";

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import type { PageRange } from "@/core/reader/search";
 import type { LibraryItem, TextPage } from "@/core/records/types";
-import { MenuRow } from "@/src/components/ui/MenuSheet";
+import { MenuRow } from "@/src/components/ui/MenuRow";
 import { ModalOverlay } from "@/src/components/ui/ModalOverlay";
 import { SheetContent } from "@/src/components/ui/Sheet";
 
