@@ -19,6 +19,8 @@ export function createTutorFunctions(
     })),
     transcribe: defineCallable(transcribeContract, (call) => transcribeAudio(transcriber, call), {
       memory: "512MiB",
+      // The default of 80 recordings at once would not fit in that memory.
+      concurrency: 20,
     }),
   };
 }
