@@ -15,7 +15,7 @@ export const clozeSchema = z.object({
 });
 export type Cloze = z.infer<typeof clozeSchema>;
 
-/** `hidden` is empty unless `answer` occurs exactly once, since a repeat would give it away. */
+/** `hidden` is empty unless `answer` occurs exactly once, since a repeat would reveal it. */
 export function createCloze(sentence: string, answer: string, lang: LanguageCode): Cloze {
   // Models often write the gap themselves, although they are asked for the whole sentence.
   const text = sentence.trim().replace(/_{2,}/g, () => answer.trim());

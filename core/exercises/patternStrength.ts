@@ -2,7 +2,7 @@ import type { GrammarPattern } from "@/core/records/types";
 
 type PatternCounts = Pick<GrammarPattern, "correct" | "wrong" | "last_seen">;
 
-/** The share of wrong uses, damped so that one slip ranks below a repeated mistake. */
+/** The share of wrong uses, damped so that a single mistake ranks below a repeated one. */
 function calculateWeakness({ correct, wrong }: PatternCounts): number {
   return wrong / (correct + wrong + 1);
 }

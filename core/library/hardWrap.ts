@@ -1,3 +1,5 @@
+import { SENTENCE_END, UNSPACED_CHARACTER } from "@/core/writingSystems";
+
 // Wrap widths in columns. Shorter lines are verse or lists; longer ones are whole paragraphs.
 const MIN_WRAP_WIDTH = 30;
 const MAX_WRAP_WIDTH = 140;
@@ -6,8 +8,6 @@ const MAX_VERSE_WIDTH = 56;
 const FULL_LINE_RATIO = 0.85;
 
 const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
-const UNSPACED_CHARACTER = /[\u2E80-\u30FF\u3400-\u9FFF\uFF01-\uFF60]/;
-const SENTENCE_END = /[.!?…:。！？؟।」』]["'”’»«)]*$/;
 const PUNCTUATION_END = /(?!-)\p{P}$/u;
 const UPPERCASE_START = /^\P{L}*\p{Lu}/u;
 const DIALOGUE_START = /^(?:[—–"“„«»‘「『]|[\p{L}\p{M} ]{1,20}[:：])/u;

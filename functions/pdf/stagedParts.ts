@@ -7,7 +7,7 @@ import {
 import { PDF_PART_BYTE_COUNT } from "@/core/contracts/pdf";
 import { AppError } from "@/core/errors";
 import { getPartOffsets, validatePdfSize } from "@/core/pdf/importRules";
-import { getDatabase } from "@/functions/platform/firebase";
+import { deleteDocuments, getDatabase } from "@/functions/platform/firebase";
 
 /** Firestore's TTL policy removes the parts of an abandoned upload after this time. */
 const PART_TTL_MS = 6 * 60 * 60 * 1000;
@@ -30,10 +30,8 @@ export async function stagePart(upload: Upload, offset: number, bytes: Buffer): 
   });
 }
 
-export async function deleteParts({ userId, itemId }: Upload): Promise<void> {
-  const { docs } = await getPartsRef(userId).where("item_id", "==", itemId).select().get();
-  // Not one batch: deleted documents count toward Firestore's 10 MiB limit for a transaction.
-  await Promise.all(docs.map((part) => part.ref.delete()));
+export function deleteParts({ userId, itemId }: Upload): Promise<void> {
+  return deleteDocuments(getPartsRef(userId).where("item_id", "==", itemId));
 }
 
 /** Loads one part at a time, so that the file is in memory only once. */

@@ -1,15 +1,18 @@
-import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
+import { isUnspacedLanguage, type LanguageCode, type UnspacedLanguageCode } from "@/core/languages";
 import { encodedTokensSchema } from "@/core/records/fields";
 import { encodeTokens, getTokens, type Token } from "@/core/text/tokens";
 
 import { tokenizeChinese } from "./chineseTokenizer";
 import { tokenizeJapanese } from "./japaneseTokenizer";
 
+const TOKENIZERS: Record<UnspacedLanguageCode, (text: string) => Promise<Token[]>> = {
+  ja: tokenizeJapanese,
+  zh: tokenizeChinese,
+};
+
 /** Returns the tappable words of `text`. The dictionaries for ja and zh load on first use. */
 export async function tokenize(text: string, lang: LanguageCode): Promise<Token[]> {
-  if (lang === "ja") return tokenizeJapanese(text);
-  if (lang === "zh") return tokenizeChinese(text);
-  return getTokens(text, lang, null);
+  return isUnspacedLanguage(lang) ? TOKENIZERS[lang](text) : getTokens(text, lang, null);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { RIGHT_TO_LEFT_LETTER } from "../scripts";
+import { RIGHT_TO_LEFT_LETTER } from "../../writingSystems";
 
 // These match a string with one class per glyph: see `getBidiClass`.
 const LEFT_TO_RIGHT_RUN = /L([^R]*[LD])?|D+(SD+)*/g;

@@ -1,4 +1,4 @@
-import { UNSPACED_CHARACTER } from "../scripts";
+import { UNSPACED_CHARACTER } from "../../writingSystems";
 
 /** Ligatures, Kangxi radicals, and Arabic and vertical presentation forms. */
 const PRESENTATION_FORMS = /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE18\uFE31-\uFE48\uFE70-\uFEFC]/g;

@@ -1,3 +1,6 @@
+import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
+import type { Box, Fragment } from "./types";
+import { SENTENCE_END } from "../../writingSystems";
 import {
   getAdjacentPairs,
   getMatchRatio,
@@ -5,9 +8,6 @@ import {
   getQuantile,
   groupConsecutive,
 } from "../arrays";
-import { SENTENCE_END } from "../scripts";
-import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
-import type { Box, Fragment } from "./types";
 
 // In ems.
 const MAX_LINE_SPACING = 2.2;

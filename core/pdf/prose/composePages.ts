@@ -1,13 +1,13 @@
 import type { LanguageCode } from "@/core/languages";
 
-import type { Line, PageLayout } from "../layout/types";
-import { UNSPACED_CHARACTER } from "../scripts";
 import { restoreDevanagariOrder } from "./devanagari";
 import { moveFootnotesLast } from "./footnotes";
 import { createHyphenResolver, LINE_END_HYPHEN } from "./hyphens";
 import { createKoreanSplitDetector } from "./koreanWraps";
 import { classifyLineBreaks } from "./paragraphs";
 import { removeRunningHeaders } from "./runningHeaders";
+import { UNSPACED_CHARACTER } from "../../writingSystems";
+import type { Line, PageLayout } from "../layout/types";
 
 const SEPARATORS = { line: "\n", paragraph: "\n\n" };
 

@@ -1,6 +1,6 @@
+import { HANGUL_SYLLABLE } from "../../writingSystems";
 import { getAdjacentPairs, getMatchRatio } from "../arrays";
 import type { Line } from "../layout/types";
-import { HANGUL_SYLLABLE } from "../scripts";
 
 const SYLLABLE_PAIR = /([가-힣])(?=( ?)([가-힣]))/g;
 

@@ -1,9 +1,9 @@
+import { SENTENCE_END, UNSPACED_CHARACTER } from "../../writingSystems";
 import { getAdjacentPairs, getQuantile, groupConsecutive } from "../arrays";
+import { LINE_END_HYPHEN } from "./hyphens";
 import { getHorizontalGap } from "../layout/boxes";
 import { MIN_COLUMN_WIDTH } from "../layout/readingOrder";
 import type { Line } from "../layout/types";
-import { SENTENCE_END, UNSPACED_CHARACTER } from "../scripts";
-import { LINE_END_HYPHEN } from "./hyphens";
 
 // In ems.
 const MAX_LINE_SPACING = 2.6;

@@ -1,7 +1,7 @@
+import { getBodyFontSize } from "./bodyFontSize";
+import { SENTENCE_END } from "../../writingSystems";
 import { splitAtGaps } from "../layout/boxes";
 import type { Line, PageLayout } from "../layout/types";
-import { SENTENCE_END } from "../scripts";
-import { getBodyFontSize } from "./bodyFontSize";
 
 /** A running header is recognised by comparison with this many pages on each side. */
 export const NEIGHBOR_PAGE_COUNT = 4;

@@ -1,5 +1,7 @@
 import { decodeHTMLStrict } from "entities";
 
+import { UNSPACED_CHARACTER } from "@/core/writingSystems";
+
 const LINE_BREAK_PATTERN = /\n|<br ?\/?>|\\N/gi;
 const RUBY_READING_PATTERN = /<r[tp](?:\.[^<>]*)?>[^<]*(?:<\/r[tp]>)?/gi;
 // Only known tags are markup: captions also put speech in angle brackets.
@@ -11,9 +13,8 @@ const OVERRIDE_TAG_PATTERN = /\{\\[^{}]*\}/g;
 /** Controls, lone surrogates, zero-width spaces and direction marks. Joiners belong to words. */
 const INVISIBLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u200B\u200E\u200F\u202A-\u202E]/gu;
 
-const UNSPACED_CHARACTER = String.raw`[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uFF01-\uFF60]`;
 const UNSPACED_LINE_BREAK_PATTERN = new RegExp(
-  `(?<=${UNSPACED_CHARACTER})\n(?=${UNSPACED_CHARACTER})`,
+  `(?<=${UNSPACED_CHARACTER.source})\n(?=${UNSPACED_CHARACTER.source})`,
   "gu",
 );
 
