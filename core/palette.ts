@@ -1,5 +1,5 @@
-import type { LanguageCode } from "@/core/languages";
-import type { ReaderTheme } from "@/core/records/library";
+import type { LanguageCode } from "./languages";
+import type { ReaderTheme } from "./records/library";
 
 /** `fill` goes under white text and `ink` on `tint`; the dark pair replaces those two in dark mode. */
 export type Accent = { fill: string; tint: string; ink: string; tintDark: string; inkDark: string };

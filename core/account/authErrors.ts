@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { AppError, type ErrorCode } from "@/core/errors";
+import { AppError, type ErrorCode } from "../errors";
 
 const authErrorSchema = z.object({ code: z.string() });
 

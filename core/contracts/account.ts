@@ -1,8 +1,7 @@
 import { z } from "zod";
 
-import { codeSchema, emailSchema, newPasswordSchema } from "@/core/account/credentials";
-
 import type { Contract } from "./contract";
+import { codeSchema, emailSchema, newPasswordSchema } from "../account/credentials";
 
 export const ACCOUNT_ERROR_CODES = [
   "invalid_credentials",

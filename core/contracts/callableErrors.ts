@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { AppError, errorPayloadSchema, type ErrorCode } from "@/core/errors";
+import { AppError, errorPayloadSchema, type ErrorCode } from "../errors";
 
 const callableErrorSchema = z.object({
   code: z.string(),

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-import { nativeLanguageCodeSchema } from "@/core/nativeLanguages";
-import { MAX_CUE_LENGTH } from "@/core/records/library";
-import { wordFieldsSchema } from "@/core/records/word";
-
+import { languageCodeSchema } from "../languages";
+import { nativeLanguageCodeSchema } from "../nativeLanguages";
 import type { Contract, ContractInput } from "./contract";
+import { MAX_CUE_LENGTH } from "../records/library";
+import { wordFieldsSchema } from "../records/word";
 
 const meaningSchema = wordFieldsSchema.pick({
   translation: true,

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-import { exerciseSetFieldsSchema } from "@/core/records/exercise";
-import { idSchema } from "@/core/records/fields";
-import { collectionRecordsSchema } from "@/core/records/validation";
-
+import { languageCodeSchema } from "../languages";
 import type { Contract } from "./contract";
+import { exerciseSetFieldsSchema } from "../records/exercise";
+import { idSchema } from "../records/fields";
+import { collectionRecordsSchema } from "../records/validation";
 
 export const EXERCISE_ERROR_CODES = ["source_too_small", "no_starred_words"] as const;
 

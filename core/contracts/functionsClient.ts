@@ -1,14 +1,14 @@
 import { httpsCallable, type Functions, type HttpsCallable } from "firebase/functions";
 
-import { decodeCallableError } from "@/core/contracts/callableErrors";
+import { decodeCallableError } from "./callableErrors";
 import type {
   Contract,
   ContractChunk,
   ContractOutput,
   ContractRequest,
   StreamingContract,
-} from "@/core/contracts/contract";
-import { AppError } from "@/core/errors";
+} from "./contract";
+import { AppError } from "../errors";
 
 /** Calls the backend. Every rejection is an `AppError`. */
 export type FunctionsClient = {

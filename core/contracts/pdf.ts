@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-import { idSchema } from "@/core/records/fields";
-import { collectionRecordsSchema } from "@/core/records/validation";
-
+import { languageCodeSchema } from "../languages";
 import type { Contract } from "./contract";
+import { idSchema } from "../records/fields";
+import { collectionRecordsSchema } from "../records/validation";
 
 export const PDF_ERROR_CODES = [
   "pdf_too_large",

@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { collectionNameSchema } from "@/core/records/collections";
-import { idSchema } from "@/core/records/fields";
-import { collectionRecordsSchema } from "@/core/records/validation";
-
 import type { Contract, ContractInput, ContractOutput } from "./contract";
+import { collectionNameSchema } from "../records/collections";
+import { idSchema } from "../records/fields";
+import { collectionRecordsSchema } from "../records/validation";
 
 export const MAX_PUSH_ENTRY_COUNT = 200;
 

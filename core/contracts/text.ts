@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-
+import { languageCodeSchema } from "../languages";
 import type { Contract } from "./contract";
 
 export const MAX_TOKENIZE_TEXT_COUNT = 40;

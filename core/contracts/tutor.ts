@@ -1,15 +1,14 @@
 import { z } from "zod";
 
-import { formalitySchema } from "@/core/formality";
-import { languageCodeSchema } from "@/core/languages";
-import { levelSchema } from "@/core/levels";
-import { nativeLanguageCodeSchema } from "@/core/nativeLanguages";
-import { MAX_STORED_TEXT_LENGTH, MAX_TOPIC_LENGTH } from "@/core/records/conversation";
-import { idSchema, timestampSchema } from "@/core/records/fields";
-import { collectionRecordsSchema } from "@/core/records/validation";
-import { MAX_TERM_LENGTH } from "@/core/records/word";
-
+import { formalitySchema } from "../formality";
+import { languageCodeSchema } from "../languages";
+import { levelSchema } from "../levels";
+import { nativeLanguageCodeSchema } from "../nativeLanguages";
 import type { Contract, ContractInput } from "./contract";
+import { MAX_STORED_TEXT_LENGTH, MAX_TOPIC_LENGTH } from "../records/conversation";
+import { idSchema, timestampSchema } from "../records/fields";
+import { collectionRecordsSchema } from "../records/validation";
+import { MAX_TERM_LENGTH } from "../records/word";
 
 export const TUTOR_ERROR_CODES = [
   "ai_unavailable",

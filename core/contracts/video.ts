@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-import { idSchema } from "@/core/records/fields";
-import { cueSchema } from "@/core/video/cues";
-
+import { languageCodeSchema } from "../languages";
 import type { Contract } from "./contract";
+import { idSchema } from "../records/fields";
+import { cueSchema } from "../video/cues";
 
 export const VIDEO_ERROR_CODES = [
   "video_link_invalid",

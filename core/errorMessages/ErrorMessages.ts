@@ -1,4 +1,4 @@
-import type { ErrorParams } from "@/core/errors";
+import type { ErrorParams } from "../errors";
 
 /** The learner-facing wording for every code in `Codes`. */
 export type ErrorMessages<Codes extends readonly string[]> = Record<

@@ -1,7 +1,6 @@
-import type { ACCOUNT_ERROR_CODES } from "@/core/contracts/account";
-import { formatCount } from "@/core/text/format";
-
 import type { ErrorMessages } from "./ErrorMessages";
+import type { ACCOUNT_ERROR_CODES } from "../contracts/account";
+import { formatCount } from "../text/format";
 
 function formatDelay(minuteCount: number): string {
   return minuteCount < 60

@@ -1,6 +1,5 @@
-import type { EXERCISE_ERROR_CODES } from "@/core/contracts/exercises";
-
 import type { ErrorMessages } from "./ErrorMessages";
+import type { EXERCISE_ERROR_CODES } from "../contracts/exercises";
 
 export const EXERCISE_ERROR_MESSAGES: ErrorMessages<typeof EXERCISE_ERROR_CODES> = {
   source_too_small: "Add more words first",

@@ -1,5 +1,4 @@
-import type { GENERAL_ERROR_CODES } from "@/core/errors";
-
+import type { GENERAL_ERROR_CODES } from "../errors";
 import type { ErrorMessages } from "./ErrorMessages";
 
 export const GENERAL_ERROR_MESSAGES: ErrorMessages<typeof GENERAL_ERROR_CODES> = {

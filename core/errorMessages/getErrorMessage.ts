@@ -1,5 +1,4 @@
-import { AppError, getErrorCode, type ErrorCode } from "@/core/errors";
-
+import { AppError, getErrorCode, type ErrorCode } from "../errors";
 import { ACCOUNT_ERROR_MESSAGES } from "./account";
 import type { ErrorMessages } from "./ErrorMessages";
 import { EXERCISE_ERROR_MESSAGES } from "./exercises";

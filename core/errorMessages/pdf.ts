@@ -1,7 +1,6 @@
-import { MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT, type PDF_ERROR_CODES } from "@/core/contracts/pdf";
-import { formatNumber } from "@/core/text/format";
-
 import type { ErrorMessages } from "./ErrorMessages";
+import { MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT, type PDF_ERROR_CODES } from "../contracts/pdf";
+import { formatNumber } from "../text/format";
 
 export const PDF_ERROR_MESSAGES: ErrorMessages<typeof PDF_ERROR_CODES> = {
   pdf_too_large: `This PDF is larger than ${MAX_PDF_MEGABYTES} MB. Choose a smaller file, or split it into parts.`,

@@ -1,6 +1,5 @@
-import type { TUTOR_ERROR_CODES } from "@/core/contracts/tutor";
-
 import type { ErrorMessages } from "./ErrorMessages";
+import type { TUTOR_ERROR_CODES } from "../contracts/tutor";
 
 export const TUTOR_ERROR_MESSAGES: ErrorMessages<typeof TUTOR_ERROR_CODES> = {
   ai_unavailable: "The AI isn't answering right now. Try again in a moment.",

@@ -1,8 +1,7 @@
-import type { VIDEO_ERROR_CODES } from "@/core/contracts/video";
-import { languageCodeSchema, LANGUAGES } from "@/core/languages";
-import { VIDEO_SITE_NAMES } from "@/core/video/links/VideoLink";
-
+import type { VIDEO_ERROR_CODES } from "../contracts/video";
+import { languageCodeSchema, LANGUAGES } from "../languages";
 import type { ErrorMessages } from "./ErrorMessages";
+import { VIDEO_SITE_NAMES } from "../video/links/VideoLink";
 
 const SITE_NAMES = Object.values(VIDEO_SITE_NAMES);
 

@@ -1,7 +1,6 @@
 import type { z } from "zod";
 
-import type { LanguageCode } from "@/core/languages";
-
+import type { LanguageCode } from "../languages";
 import type { Random } from "./shuffle";
 
 /** `accent_mismatch` counts as right, and is pointed out to the learner. */

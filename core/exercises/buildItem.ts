@@ -1,12 +1,11 @@
-import type { LanguageCode } from "@/core/languages";
-import type { ExerciseType } from "@/core/records/exercise";
-import type { Word } from "@/core/records/types";
-import { truncateText } from "@/core/text/characters";
-
+import type { LanguageCode } from "../languages";
 import type { ItemDefect } from "./ExerciseRules";
 import { getExerciseRules, summarizeItem, type ExerciseItem, type ItemDraft } from "./items";
 import type { Random } from "./shuffle";
 import { getAnswerKey } from "./typedAnswers";
+import type { ExerciseType } from "../records/exercise";
+import type { Word } from "../records/types";
+import { truncateText } from "../text/characters";
 
 const MAX_EXPLANATION_LENGTH = 500;
 

@@ -1,9 +1,8 @@
 import { z } from "zod";
 
-import type { LanguageCode } from "@/core/languages";
-import { findTermRanges } from "@/core/text/termRanges";
-
+import type { LanguageCode } from "../languages";
 import { MAX_PHRASE_LENGTH } from "./fields";
+import { findTermRanges } from "../text/termRanges";
 
 const fragmentSchema = z.string().max(MAX_PHRASE_LENGTH);
 

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import type { LanguageCode } from "@/core/languages";
-import { parseJson } from "@/core/parseJson";
-import { EXERCISE_TYPES, type ExerciseType } from "@/core/records/exercise";
-import { idSchema } from "@/core/records/fields";
-
+import type { LanguageCode } from "../languages";
+import { parseJson } from "../parseJson";
 import type { ExerciseRules, ItemSummary, Verdict } from "./ExerciseRules";
+import { EXERCISE_TYPES, type ExerciseType } from "../records/exercise";
+import { idSchema } from "../records/fields";
 import { APPLIED_GRAMMAR_RULES } from "./types/appliedGrammar";
 import { COMPREHENSION_RULES } from "./types/comprehension";
 import { GAP_FILL_RULES } from "./types/gapFill";

@@ -1,5 +1,4 @@
-import type { LanguageCode } from "@/core/languages";
-
+import type { LanguageCode } from "../languages";
 import type { ItemDefect, Verdict } from "./ExerciseRules";
 import { shuffleValues, type Random } from "./shuffle";
 import { getAnswerKey } from "./typedAnswers";

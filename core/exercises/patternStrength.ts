@@ -1,4 +1,4 @@
-import type { GrammarPattern } from "@/core/records/types";
+import type { GrammarPattern } from "../records/types";
 
 type PatternCounts = Pick<GrammarPattern, "correct" | "wrong" | "last_seen">;
 

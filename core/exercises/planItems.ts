@@ -1,7 +1,7 @@
-import type { LanguageCode } from "@/core/languages";
-import { EXERCISE_TYPES, ITEMS_PER_SET, type ExerciseType } from "@/core/records/exercise";
-import type { GrammarPattern, Word } from "@/core/records/types";
-import { containsTerm } from "@/core/text/termRanges";
+import type { LanguageCode } from "../languages";
+import { EXERCISE_TYPES, ITEMS_PER_SET, type ExerciseType } from "../records/exercise";
+import type { GrammarPattern, Word } from "../records/types";
+import { containsTerm } from "../text/termRanges";
 
 export type SourceWord = Pick<Word, "id" | "term" | "translation" | "example">;
 export type SourcePattern = Pick<GrammarPattern, "key" | "label" | "example">;

@@ -1,5 +1,5 @@
-import { AppError } from "@/core/errors";
-import { countCharacters } from "@/core/text/characters";
+import { AppError } from "../errors";
+import { countCharacters } from "../text/characters";
 
 export const MIN_SOURCE_WORD_COUNT = 4;
 export const MIN_SOURCE_CHARACTER_COUNT = 200;

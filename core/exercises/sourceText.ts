@@ -1,7 +1,7 @@
-import type { LanguageCode } from "@/core/languages";
-import { truncateText } from "@/core/text/characters";
-import { sliceRange, type TextRange } from "@/core/text/ranges";
-import { splitSentences } from "@/core/text/sentences";
+import type { LanguageCode } from "../languages";
+import { truncateText } from "../text/characters";
+import { sliceRange, type TextRange } from "../text/ranges";
+import { splitSentences } from "../text/sentences";
 
 /** Each item's prompt quotes one passage, and an excerpt has about one passage for each item. */
 export const MAX_SOURCE_PASSAGE_LENGTH = 280;

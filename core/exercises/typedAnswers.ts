@@ -1,8 +1,7 @@
-import type { LanguageCode } from "@/core/languages";
-import { toSearchKey } from "@/core/text/searchKey";
-import { termKey } from "@/core/text/termKey";
-
+import type { LanguageCode } from "../languages";
 import type { Verdict } from "./ExerciseRules";
+import { toSearchKey } from "../text/searchKey";
+import { termKey } from "../text/termKey";
 
 const END_PUNCTUATION = /^[\p{P}\s]+|[\p{P}\s]+$/gu;
 const WHITESPACE = /\s+/g;

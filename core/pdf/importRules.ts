@@ -1,6 +1,6 @@
-import { MAX_PDF_BYTE_COUNT, PDF_PART_BYTE_COUNT, processPdfContract } from "@/core/contracts/pdf";
-import { AppError } from "@/core/errors";
-import type { LibraryItem } from "@/core/records/types";
+import { MAX_PDF_BYTE_COUNT, PDF_PART_BYTE_COUNT, processPdfContract } from "../contracts/pdf";
+import { AppError } from "../errors";
+import type { LibraryItem } from "../records/types";
 
 /** PDF viewers accept this many bytes of anything before the signature. */
 const SIGNATURE_SEARCH_LENGTH = 1024;

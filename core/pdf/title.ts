@@ -1,5 +1,5 @@
-import { MAX_TITLE_LENGTH } from "@/core/records/library";
-import { truncateText } from "@/core/text/characters";
+import { MAX_TITLE_LENGTH } from "../records/library";
+import { truncateText } from "../text/characters";
 
 const FALLBACK_TITLE = "Untitled PDF";
 

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
-import { formalitySchema } from "@/core/formality";
-import { languageCodeSchema } from "@/core/languages";
-
+import { formalitySchema } from "../formality";
+import { languageCodeSchema } from "../languages";
 import {
   counterSchema,
   createOptionalTextSchema,

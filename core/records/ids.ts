@@ -1,7 +1,7 @@
 import { v5 as uuidV5 } from "uuid";
 
-import type { LanguageCode } from "@/core/languages";
-import { termKey } from "@/core/text/termKey";
+import type { LanguageCode } from "../languages";
+import { termKey } from "../text/termKey";
 
 // Part of the stored format: a different namespace would give existing records new ids.
 const ID_NAMESPACE = "7f1d6f0e-52b4-4c55-9a3e-0c8f4f6b9d21";

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-
+import { languageCodeSchema } from "../languages";
 import {
   counterSchema,
   createOptionalTextSchema,

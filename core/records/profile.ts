@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { formalitySchema } from "@/core/formality";
-import { languageCodeSchema } from "@/core/languages";
-import { levelSchema } from "@/core/levels";
-import { nativeLanguageCodeSchema } from "@/core/nativeLanguages";
-
+import { formalitySchema } from "../formality";
+import { languageCodeSchema } from "../languages";
+import { levelSchema } from "../levels";
+import { nativeLanguageCodeSchema } from "../nativeLanguages";
 import { counterSchema } from "./fields";
 
 export const MIN_SPEECH_RATE = 0.5;

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { languageCodeSchema } from "@/core/languages";
-
+import { languageCodeSchema } from "../languages";
 import { counterSchema, createOptionalTextSchema, idSchema, timestampSchema } from "./fields";
 
 export const MAX_TERM_LENGTH = 200;

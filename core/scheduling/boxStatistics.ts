@@ -1,6 +1,5 @@
-import type { Word } from "@/core/records/types";
-
 import { BOXES } from "./leitner";
+import type { Word } from "../records/types";
 
 type BoxedWord = Pick<Word, "box">;
 

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 
-import type { Word } from "@/core/records/types";
+import type { Word } from "../records/types";
 
 type ScheduledWord = Pick<Word, "due_at">;
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import type { Word } from "@/core/records/types";
-import { BOX_COUNT } from "@/core/records/word";
+import type { Word } from "../records/types";
+import { BOX_COUNT } from "../records/word";
 
 export const BOXES = [1, 2, 3, 4, 5];
 

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
-import type { Profile } from "@/core/records/types";
+import type { Profile } from "../records/types";
 
 type StreakState = Pick<Profile, "streak" | "last_active">;
 

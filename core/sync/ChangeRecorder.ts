@@ -1,7 +1,6 @@
-import type { CollectionName } from "@/core/records/collections";
-import type { Fields, NewFields } from "@/core/records/types";
-
 import { parseChange, type Change } from "./changes";
+import type { CollectionName } from "../records/collections";
+import type { Fields, NewFields } from "../records/types";
 
 /** The typed write API of a transaction, on the device and on the server. */
 export class ChangeRecorder {

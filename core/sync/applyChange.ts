@@ -1,8 +1,7 @@
-import { getForeignKeyFields } from "@/core/records/collections";
-import type { Profile, StoredRecord } from "@/core/records/types";
-import { mergeStreaks } from "@/core/scheduling/streak";
-
 import type { Change } from "./changes";
+import { getForeignKeyFields } from "../records/collections";
+import type { Profile, StoredRecord } from "../records/types";
+import { mergeStreaks } from "../scheduling/streak";
 
 function createRecord(change: Change, userId: string, tombstone?: StoredRecord): StoredRecord {
   return {

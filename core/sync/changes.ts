@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { AppError } from "@/core/errors";
-import { collectionNameSchema, FIELD_SCHEMAS } from "@/core/records/collections";
-import { idSchema, timestampSchema } from "@/core/records/fields";
+import { AppError } from "../errors";
+import { collectionNameSchema, FIELD_SCHEMAS } from "../records/collections";
+import { idSchema, timestampSchema } from "../records/fields";
 
 const changeSchema = z.object({
   kind: z.enum(["create", "update", "delete"]),

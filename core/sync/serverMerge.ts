@@ -1,9 +1,8 @@
-import type { SyncRequest } from "@/core/contracts/sync";
-import { formatRecordKey, getParentKey } from "@/core/records/collections";
-import type { CollectionRecord, StoredRecord } from "@/core/records/types";
-
 import { applyChange } from "./applyChange";
 import { parseChange, type Change } from "./changes";
+import type { SyncRequest } from "../contracts/sync";
+import { formatRecordKey, getParentKey } from "../records/collections";
+import type { CollectionRecord, StoredRecord } from "../records/types";
 
 const MAX_WRITER_COUNT = 200;
 

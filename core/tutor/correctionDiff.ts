@@ -1,7 +1,7 @@
 import { diffArrays } from "diff";
 
-import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
-import { findRanges, sliceRange, type TextRange } from "@/core/text/ranges";
+import { isUnspacedLanguage, type LanguageCode } from "../languages";
+import { findRanges, sliceRange, type TextRange } from "../text/ranges";
 
 export type DiffSegment = {
   kind: "unchanged" | "removed" | "added";

@@ -1,6 +1,5 @@
-import type { Formality } from "@/core/formality";
-import type { LanguageCode } from "@/core/languages";
-
+import type { Formality } from "../formality";
+import type { LanguageCode } from "../languages";
 import ar from "./grammars/ar.json";
 import de from "./grammars/de.json";
 import en from "./grammars/en.json";

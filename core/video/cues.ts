@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { transcriptCueFieldsSchema } from "@/core/records/library";
+import { transcriptCueFieldsSchema } from "../records/library";
 
 /**
  * Over three hours of speech. An item and its cues are one Firestore commit, which stays under the

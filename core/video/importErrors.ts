@@ -1,5 +1,5 @@
-import { AppError, getErrorCode, type ErrorCode } from "@/core/errors";
-import { LANGUAGE_CODES, type LanguageCode } from "@/core/languages";
+import { AppError, getErrorCode, type ErrorCode } from "../errors";
+import { LANGUAGE_CODES, type LanguageCode } from "../languages";
 
 const MISSING_CAPTIONS_CODES: ErrorCode[] = [
   "video_site_refused",

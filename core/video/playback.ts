@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { parseJson } from "@/core/parseJson";
-
+import { parseJson } from "../parseJson";
 import { YOUTUBE_ID_PATTERN } from "./links/youTubeLinks";
 
 export const webUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);

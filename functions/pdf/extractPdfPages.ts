@@ -1,16 +1,15 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
-import { MAX_PDF_PAGE_COUNT } from "@/core/contracts/pdf";
-import { AppError } from "@/core/errors";
-import type { LanguageCode } from "@/core/languages";
-import { validatePdfSignature } from "@/core/pdf/importRules";
-import { layOutPage } from "@/core/pdf/layout/layOutPage";
-import type { PageLayout } from "@/core/pdf/layout/types";
-import { composePages, hasReadableText } from "@/core/pdf/prose/composePages";
-import { NEIGHBOR_PAGE_COUNT } from "@/core/pdf/prose/runningHeaders";
-
 import { openPdfiumDocument, readMetadataTitle, reopenPdfiumDocument } from "./pdfium";
 import { readGlyphPage } from "./readGlyphPage";
+import { MAX_PDF_PAGE_COUNT } from "../../core/contracts/pdf";
+import { AppError } from "../../core/errors";
+import type { LanguageCode } from "../../core/languages";
+import { validatePdfSignature } from "../../core/pdf/importRules";
+import { layOutPage } from "../../core/pdf/layout/layOutPage";
+import type { PageLayout } from "../../core/pdf/layout/types";
+import { composePages, hasReadableText } from "../../core/pdf/prose/composePages";
+import { NEIGHBOR_PAGE_COUNT } from "../../core/pdf/prose/runningHeaders";
 
 const MAX_CACHED_PAGE_COUNT = 30;
 

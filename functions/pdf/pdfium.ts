@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 
-import { AppError } from "@/core/errors";
+import { AppError } from "../../core/errors";
 
 const PASSWORD_ERROR_CODE = 4;
 

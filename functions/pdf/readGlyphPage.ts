@@ -1,9 +1,8 @@
 import type { Methods, WrappedPdfiumModule } from "@embedpdf/pdfium";
 
-import { mergeClusters } from "@/core/pdf/layout/clusters";
-import type { Box, Glyph, GlyphPage } from "@/core/pdf/layout/types";
-
 import type { PdfiumDocument } from "./pdfium";
+import { mergeClusters } from "../../core/pdf/layout/clusters";
+import type { Box, Glyph, GlyphPage } from "../../core/pdf/layout/types";
 
 /** Fits the largest output parameter, an FS_MATRIX of six floats. */
 const OUTPUT_BYTE_COUNT = 24;

@@ -1,5 +1,5 @@
-import { findRanges, sliceRange } from "@/core/text/ranges";
-import { getTokens, type Token } from "@/core/text/tokens";
+import { findRanges, sliceRange } from "../../core/text/ranges";
+import { getTokens, type Token } from "../../core/text/tokens";
 
 const HANZI = /\p{Script=Han}/u;
 const HANZI_RUN = /\p{Script=Han}+/gu;

@@ -1,13 +1,12 @@
 import type { Tokenizer } from "lindera-wasm-nodejs-ipadic";
 
-import { hasLetter, type Token } from "@/core/text/tokens";
-
 import {
   correctCounterReadings,
   groupMorphemes,
   isInflectable,
   type Morpheme,
 } from "./japaneseMorphemes";
+import { hasLetter, type Token } from "../../core/text/tokens";
 
 const KANJI = /\p{Script=Han}/u;
 const KATAKANA = /[ァ-ヶ]/g;

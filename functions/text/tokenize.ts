@@ -1,9 +1,12 @@
-import { isUnspacedLanguage, type LanguageCode, type UnspacedLanguageCode } from "@/core/languages";
-import { encodedTokensSchema } from "@/core/records/fields";
-import { encodeTokens, getTokens, type Token } from "@/core/text/tokens";
-
 import { tokenizeChinese } from "./chineseTokenizer";
 import { tokenizeJapanese } from "./japaneseTokenizer";
+import {
+  isUnspacedLanguage,
+  type LanguageCode,
+  type UnspacedLanguageCode,
+} from "../../core/languages";
+import { encodedTokensSchema } from "../../core/records/fields";
+import { encodeTokens, getTokens, type Token } from "../../core/text/tokens";
 
 const TOKENIZERS: Record<UnspacedLanguageCode, (text: string) => Promise<Token[]>> = {
   ja: tokenizeJapanese,

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { containsTerm } from "@/core/text/termRanges";
-
+import { containsTerm } from "../../text/termRanges";
 import { defineExerciseRules } from "../ExerciseRules";
 import { alternativesSchema, phraseSchema } from "../fields";
 import { getExactKey, gradeTypedAnswer } from "../typedAnswers";

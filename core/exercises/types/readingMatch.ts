@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { containsTerm } from "@/core/text/termRanges";
-
+import { containsTerm } from "../../text/termRanges";
 import { defineExerciseRules } from "../ExerciseRules";
 import { optionsSchema } from "../fields";
 import { areTextsDistinct } from "../options";

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
-import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
-import { containsTerm } from "@/core/text/termRanges";
-
+import { isUnspacedLanguage, type LanguageCode } from "../../languages";
+import { containsTerm } from "../../text/termRanges";
 import { defineExerciseRules } from "../ExerciseRules";
 import { alternativesSchema, phraseSchema } from "../fields";
 import { scrambleValues } from "../shuffle";

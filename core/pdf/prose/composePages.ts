@@ -1,11 +1,10 @@
-import type { LanguageCode } from "@/core/languages";
-
 import { restoreDevanagariOrder } from "./devanagari";
 import { moveFootnotesLast } from "./footnotes";
 import { createHyphenResolver, LINE_END_HYPHEN } from "./hyphens";
 import { createKoreanSplitDetector } from "./koreanWraps";
 import { classifyLineBreaks } from "./paragraphs";
 import { removeRunningHeaders } from "./runningHeaders";
+import type { LanguageCode } from "../../languages";
 import { UNSPACED_CHARACTER } from "../../writingSystems";
 import type { Line, PageLayout } from "../layout/types";
 

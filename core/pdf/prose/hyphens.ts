@@ -1,5 +1,4 @@
-import type { LanguageCode } from "@/core/languages";
-
+import type { LanguageCode } from "../../languages";
 import { getAdjacentPairs, getMatchRatio } from "../arrays";
 
 export const LINE_END_HYPHEN = /[\p{L}\p{M}\p{N}][-\u2010\u00AD]$/u;

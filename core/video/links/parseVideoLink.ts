@@ -1,8 +1,7 @@
-import { MAX_LINK_TEXT_LENGTH } from "@/core/contracts/video";
-
 import { parsePeerTubeLink } from "./peerTubeLinks";
 import type { LinkParser, LinkResult, VideoSiteId } from "./VideoLink";
 import { parseYouTubeLink } from "./youTubeLinks";
+import { MAX_LINK_TEXT_LENGTH } from "../../contracts/video";
 
 /** PeerTube is last because it accepts any host. */
 const LINK_PARSERS: Record<VideoSiteId, LinkParser> = {

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { AppError } from "@/core/errors";
-import { parseJson } from "@/core/parseJson";
-import { MAX_CUE_COUNT, type Cue } from "@/core/video/cues";
+import { AppError } from "../../../core/errors";
+import { parseJson } from "../../../core/parseJson";
+import { MAX_CUE_COUNT, type Cue } from "../../../core/video/cues";
 
 const DEFAULT_EVENT_DURATION_MS = 3000;
 /** Rolling captions take about ten lines of a file for each cue that remains. */

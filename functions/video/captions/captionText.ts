@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from "entities";
 
-import { UNSPACED_CHARACTER } from "@/core/writingSystems";
+import { UNSPACED_CHARACTER } from "../../../core/writingSystems";
 
 const LINE_BREAK_PATTERN = /\n|<br ?\/?>|\\N/gi;
 const RUBY_READING_PATTERN = /<r[tp](?:\.[^<>]*)?>[^<]*(?:<\/r[tp]>)?/gi;

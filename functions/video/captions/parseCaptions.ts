@@ -1,10 +1,9 @@
-import { MAX_CUE_LENGTH } from "@/core/records/library";
-import { truncateText } from "@/core/text/characters";
-import type { Cue } from "@/core/video/cues";
-
 import { readJson3Cues, readSubtitleCues } from "./captionFormats";
 import { extractTextLines, joinTextLines } from "./captionText";
 import { mergeSimultaneousCues, removeRollingLines } from "./repeatedLines";
+import { MAX_CUE_LENGTH } from "../../../core/records/library";
+import { truncateText } from "../../../core/text/characters";
+import type { Cue } from "../../../core/video/cues";
 
 /**
  * Parses WebVTT, SRT or YouTube's json3 into plain-text cues that are sorted and do not overlap.
