@@ -20,12 +20,13 @@ const READY_MESSAGE = "All emulators ready";
 const NOTABLE_LINE_PATTERN = /^>(?!.*callable-request-verification)|error|downloading/i;
 
 type EmulatorOptions = {
-  /** Receives the generated configuration, the functions bundle, logs and saved data. */
+  /** Receives the configuration, functions bundle and logs. The CLI does not watch dot-directories. */
   workingDirectory: string;
   functionsEntryPoint: string;
   host: string;
   ports: Ports;
-  shouldPersistData: boolean;
+  /** Where data is saved on exit and loaded from on start. Without it, data is discarded. */
+  dataDirectory?: string;
 };
 
 function writeJsonFile(filePath: string, value: unknown): void {
@@ -73,11 +74,7 @@ async function watchFunctions({
   await build.watch();
 }
 
-function spawnFirebaseCli({
-  workingDirectory,
-  ports,
-  shouldPersistData,
-}: EmulatorOptions): Readable {
+function spawnFirebaseCli({ workingDirectory, ports, dataDirectory }: EmulatorOptions): Readable {
   const [command, ...commandArguments] = which.sync("firebase", { nothrow: true })
     ? ["firebase"]
     : ["npx", "--yes", PINNED_CLI_PACKAGE];
@@ -89,11 +86,11 @@ function spawnFirebaseCli({
       "--project",
       FIREBASE_OPTIONS.projectId,
     ],
-    ...(shouldPersistData ? ["--import", "data", "--export-on-exit"] : []),
+    ...(dataDirectory ? ["--import", path.resolve(dataDirectory), "--export-on-exit"] : []),
   ];
   const temporaryDirectory = path.join(tmpdir(), `verbena-${ports.hub}`);
   mkdirSync(temporaryDirectory, { recursive: true });
-  if (shouldPersistData) mkdirSync(path.join(workingDirectory, "data"), { recursive: true });
+  if (dataDirectory) mkdirSync(dataDirectory, { recursive: true });
 
   const child = spawn(command, [...commandArguments, ...cliArguments], {
     cwd: workingDirectory,

@@ -68,11 +68,11 @@ runProgram(async () => {
   await Promise.all([
     warmUpWebBundle(`http://localhost:${ports.app}`),
     startEmulators({
-      workingDirectory: ".cache/dev",
+      workingDirectory: "build/dev-emulators",
       functionsEntryPoint: "dev/functions.ts",
       host: bindHost,
       ports,
-      shouldPersistData: true,
+      dataDirectory: ".cache/dev-data",
     }),
   ]);
   connectAdminSdk(ports);

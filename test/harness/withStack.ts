@@ -20,11 +20,10 @@ async function startStack() {
   await assertPortsFree(Object.values(PORTS), HOST);
   Object.assign(process.env, FUNCTION_SETTINGS);
   await startEmulators({
-    workingDirectory: ".cache/test",
+    workingDirectory: "build/test-emulators",
     functionsEntryPoint: "test/harness/functions.ts",
     host: HOST,
     ports: PORTS,
-    shouldPersistData: false,
   });
   startSampleSite(PORTS.sampleSite, HOST);
   createServer(sirv("dev/build/web", { single: true, dev: true, etag: true })).listen(
