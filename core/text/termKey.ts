@@ -1,7 +1,7 @@
 import type { LanguageCode } from "@/core/languages";
 
-// Format characters (soft hyphen, joiners, direction marks) and the Arabic tatweel only affect layout.
-const LAYOUT_CHARACTERS = /[\p{Cf}\u0640]/gu;
+// Soft hyphens, joiners, direction marks, variation selectors and the tatweel only affect layout.
+const LAYOUT_CHARACTERS = /[\uFE00-\uFE0F\p{Cf}\u{E0100}-\u{E01EF}\u0640]/gu;
 export const APOSTROPHES = /[\u00B4\u2018\u2019\u02BC]/g;
 const TYPOGRAPHIC_HYPHEN = /\u2010/g;
 const RUSSIAN_STRESS_MARKS = /[\u0300\u0301]/g;

@@ -9,7 +9,8 @@ export type Token = TextRange & {
   reading?: string;
 };
 
-const LETTER = /\p{L}/u;
+// Unicode classes the tatweel as a letter, but on its own it is a dash.
+const LETTER = /(?!\u0640)\p{L}/u;
 // Soft hyphens and joiners are invisible parts of a word.
 const WORD_PART = String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}\u00AD\u200C\u200D\u2060]*`;
 const HYPHEN = String.raw`[-\u2010\u2011]`;

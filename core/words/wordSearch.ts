@@ -10,9 +10,9 @@ export const EMPTY_WORD_FILTER: WordFilter = { box: null, lang: null, isStarredO
 // Records are immutable, so each is folded once and not on every keystroke.
 const searchTextByWord = new WeakMap<Word, string>();
 
-/** Spaces are ignored, because pinyin is typed with and without them. */
+/** Spaces and hyphens are ignored, because pinyin and compounds are typed with and without them. */
 function toUnspacedKey(text: string): string {
-  return toSearchKey(text).replaceAll(" ", "");
+  return toSearchKey(text).replace(/[ -]/g, "");
 }
 
 /** Returns the searchable fields, each between line breaks, which no query contains. */

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
-    marginVertical: -6,
+    marginTop: -6,
   },
   shrinkable: { flexShrink: 1 },
 });

@@ -19,6 +19,7 @@ test.each([
   ["en", "can’t", "can't"],
   ["en", "don´t", "don't"],
   ["es", " gato ", "gato"],
+  ["ja", "葛\u{E0100}城", "葛城"],
   ["ja", "ｺｰﾋｰ", "コーヒー"],
 ])("%s: %s and %s are one term", (lang, first, second) => {
   expect(termKey(first, lang)).toBe(termKey(second, lang));

@@ -27,6 +27,7 @@ test.each([
   ["de", "Zei\u00ADtung, Auf\u200Clage", "Zei\u00ADtung Auf\u200Clage"],
   ["hi", "बच्\u200Dचा हिंदी पढ़ता है।", "बच्\u200Dचा हिंदी पढ़ता है"],
   ["ar", "كَتَبَ الوَلَدُ،", "كَتَبَ الوَلَدُ"],
+  ["ar", "ـــ نعم", "نعم"],
   ["es", "—¿Tienes 20 años?—dijo 😀", "Tienes años dijo"],
   ["pt", "Dá-me o guarda-chuva.", "Dá-me o guarda-chuva"],
   ["nl", "Twee auto's - één fiets", "Twee auto's één fiets"],

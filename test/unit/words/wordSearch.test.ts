@@ -14,6 +14,7 @@ test.each([
   ["isik", "IŞIK"],
   ["ISIK", "ışık"],
   ["zolw", "żółw"],
+  ["arc en ciel", "arc-en-ciel"],
   ["coeur", "cœur"],
   ["can't", "can’t"],
   ["don´t", "don't"],
