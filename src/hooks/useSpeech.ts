@@ -35,7 +35,8 @@ export function useSpeech(lang: LanguageCode): SpeechControls {
 
     activeUtteranceCount.current += 1;
     setIsSpeaking(true);
-    const outcome = await speakText({ text, lang, rate, voiceId });
+    // Android rejects if its speech engine cannot list the voices.
+    const outcome = await speakText({ text, lang, rate, voiceId }).catch(() => "no_voice" as const);
     activeUtteranceCount.current -= 1;
     setIsSpeaking(activeUtteranceCount.current > 0);
 

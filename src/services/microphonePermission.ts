@@ -1,7 +1,9 @@
 import { getRecordingPermissionsAsync } from "expo-audio";
 
-/** Never prompts. False while the learner has not been asked yet. */
-export async function isMicrophoneDenied(): Promise<boolean> {
-  const { status } = await getRecordingPermissionsAsync();
-  return status === "denied";
+export type MicrophonePermission = { isDenied: boolean; canAskAgain: boolean };
+
+/** Never prompts. `isDenied` is false while the learner has not been asked yet. */
+export async function getMicrophonePermission(): Promise<MicrophonePermission> {
+  const { status, canAskAgain } = await getRecordingPermissionsAsync();
+  return { isDenied: status === "denied", canAskAgain };
 }

@@ -1,5 +1,7 @@
+import type { MicrophonePermission } from "./microphonePermission";
+
 /** In a browser, expo-audio's `getRecordingPermissionsAsync` prompts if the state is undecided. */
-export async function isMicrophoneDenied(): Promise<boolean> {
+export async function getMicrophonePermission(): Promise<MicrophonePermission> {
   const { state } = await navigator.permissions.query({ name: "microphone" });
-  return state === "denied";
+  return { isDenied: state === "denied", canAskAgain: state === "prompt" };
 }

@@ -2,7 +2,6 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type AudioRecorder,
   type RecordingOptions,
 } from "expo-audio";
@@ -10,6 +9,7 @@ import {
 import { normalizeInputLevel, type RecordingMeasurements } from "@/core/chat/recording";
 import { MAX_AUDIO_DURATION_MS } from "@/core/contracts/tutor";
 
+import { setAudioMode } from "./audioMode";
 import { stopSpeech } from "./speech";
 
 const SAMPLE_INTERVAL_MS = 50;
@@ -34,9 +34,12 @@ async function ensureMicrophonePermission(): Promise<void> {
   if (!granted) throw new Error(`Microphone permission status is "${status}"`);
 }
 
-export function setAudioMode(mode: "recording" | "playback"): Promise<void> {
-  // iOS resets every omitted field, and throws for `allowsRecording` without `playsInSilentMode`.
-  return setAudioModeAsync({ allowsRecording: mode === "recording", playsInSilentMode: true });
+async function stopRecorder(recorder: AudioRecorder): Promise<void> {
+  try {
+    await recorder.stop();
+  } finally {
+    await setAudioMode("playback");
+  }
 }
 
 export async function startRecorder(
@@ -51,7 +54,8 @@ export async function startRecorder(
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
   } catch (error) {
-    await setAudioMode("playback");
+    // On Android, only `stop` resets a prepared recorder, which cannot be prepared again.
+    await stopRecorder(recorder);
     throw error;
   }
 
@@ -68,13 +72,9 @@ export async function startRecorder(
   return {
     async stop() {
       clearInterval(sampleTimer);
-      try {
-        await recorder.stop();
-        if (!recorder.uri) throw new Error("recorder.uri is null after recorder.stop()");
-        return { ...measurements, uri: recorder.uri };
-      } finally {
-        await setAudioMode("playback");
-      }
+      await stopRecorder(recorder);
+      if (!recorder.uri) throw new Error("recorder.uri is null after recorder.stop()");
+      return { ...measurements, uri: recorder.uri };
     },
   };
 }

@@ -5,6 +5,7 @@ import { createId } from "@/src/storage/ids";
 import type { LocalValue } from "@/src/storage/localValues";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
+import { addTurn } from "./chat/turns";
 import { openRecordingFiles, type EncodedAudio } from "./recordingFiles";
 
 const recordingEntrySchema = z.object({
@@ -27,22 +28,23 @@ function findEntry(store: RecordStore, name: string): RecordingEntry | undefined
   return store.getLocalValue(RECORDING_INDEX).find((entry) => entry.name === name);
 }
 
-/** Moves the recorder's temporary file at `uri` to permanent storage, and returns its name. */
-export async function saveRecording(
+/** Moves the recorder's temporary file at `uri` to permanent storage, and queues its turn. */
+export async function addSpokenTurn(
   store: RecordStore,
   conversationId: string,
   { uri, durationMs }: { uri: string; durationMs: number },
-): Promise<string> {
+): Promise<void> {
   const entry = { name: createId(), conversationId, durationMs };
   try {
     await openRecordingFiles(store.userId).save(entry.name, uri);
   } catch (cause) {
     throw new AppError("storage_write_failed", {}, { cause });
   }
-  await store.write((transaction) =>
-    transaction.setLocalValue(RECORDING_INDEX, [...store.getLocalValue(RECORDING_INDEX), entry]),
-  );
-  return entry.name;
+  const turn = { id: createId(), conversation_id: conversationId, text: "", audio_url: entry.name };
+  await store.write((transaction) => {
+    transaction.setLocalValue(RECORDING_INDEX, [...store.getLocalValue(RECORDING_INDEX), entry]);
+    addTurn(store, transaction, turn);
+  });
 }
 
 /** Resolves to undefined when the recording is not on this device. */

@@ -17,7 +17,7 @@ import { deleteOrphanedRecordings, readRecording } from "@/src/services/recordin
 
 const ChatQueueContext = createContext<ChatQueue | null>(null);
 
-/** Sits above the navigator, so that turns are delivered whichever screen is open. */
+/** Mounted above the navigator, so that turns are delivered whichever screen is open. */
 export function ChatQueueProvider({ children }: PropsWithChildren): ReactElement {
   const { api } = useServices();
   const { store, syncEngine } = useSession();

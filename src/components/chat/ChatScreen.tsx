@@ -39,9 +39,11 @@ function ChatScreenContent({ conversation }: { conversation: Conversation }): Re
   const { bottomInset, setWordPosition, setSheetHeight } = useWordSheetInset();
   const composerRef = useRef<ComposerHandle>(null);
 
+  // On a new device, a pending turn can be downloaded after the screen has opened.
+  const hasMessages = Boolean(messages?.length);
   useEffect(() => {
     resumeConversation(store, conversationId).catch(showError);
-  }, [store, conversationId, showError]);
+  }, [store, conversationId, hasMessages, showError]);
 
   return (
     <ThemeProvider lang={lang}>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 const WORD_CLEARANCE = 40;
 
@@ -23,8 +24,11 @@ export function useWordSheetInset(): WordSheetInset {
   const { height: windowHeight } = useWindowDimensions();
   const [geometry, setGeometry] = useState<Geometry>({ wordY: 0, sheetHeight: 0 });
 
-  const setWordPosition = (pageY = 0): void =>
-    setGeometry((current) => ({ ...current, wordY: pageY + getInset(current, windowHeight) }));
+  const setWordPosition = (pageY = 0): void => {
+    // The sheet dismisses the keyboard, which lowers the thread by the keyboard's height.
+    const loweredY = pageY + KeyboardController.state().height;
+    setGeometry((current) => ({ ...current, wordY: loweredY + getInset(current, windowHeight) }));
+  };
   const setSheetHeight = (sheetHeight: number): void =>
     setGeometry((current) => ({ ...current, sheetHeight }));
 

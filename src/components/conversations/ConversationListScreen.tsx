@@ -9,6 +9,7 @@ import { EmptyState } from "@/src/components/ui/EmptyState";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { RowGroupItem } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { TabHeader } from "@/src/components/ui/TabHeader";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useRecords } from "@/src/hooks/useRecords";
@@ -45,11 +46,13 @@ export function ConversationListScreen(): ReactElement {
         )}
       </TabHeader>
       {records.length === 0 ? (
-        <EmptyState
-          icon="comments"
-          title="No conversations yet"
-          message="Talk about anything, by voice or keyboard. Each sentence is corrected and translated as you go."
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="comments"
+            title="No conversations yet"
+            message="Talk about anything, by voice or keyboard. Each sentence is corrected and translated as you go."
+          />
+        </ScrollContent>
       ) : (
         <FlashList
           data={conversations}

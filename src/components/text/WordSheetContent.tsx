@@ -61,7 +61,7 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
         {isSentenceShown && <SentenceCard sentence={example} lang={lang} />}
       </ScrollView>
 
-      {/* The controls are anchored to the bottom, so they stay put while the meaning loads. */}
+      {/* The controls are anchored to the bottom, so they do not move while the meaning loads. */}
       <View style={styles.controls}>
         <SelectionSteps
           passage={passage}

@@ -20,7 +20,7 @@ export function useSelectedMeaning(
   const { store } = useSession();
   const { showError } = useToast();
 
-  // The steps on the way to a phrase are not worth an AI call each.
+  // Debounced, so that intermediate selections cause no AI call.
   const isStable = useDebouncedValue(wordId, RESIZE_DEBOUNCE_MS) === wordId || !isResized;
   const lookup = useMeaningLookup(
     { lang: passage.lang, term, example },

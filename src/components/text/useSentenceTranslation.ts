@@ -11,7 +11,6 @@ type SentenceTranslation = {
   translation?: string;
   /** Why there is no translation, in the learner's words. */
   errorMessage?: string;
-  isLoading: boolean;
   retry: () => void;
 };
 
@@ -19,7 +18,7 @@ type SentenceTranslation = {
 export function useSentenceTranslation(
   text: string,
   lang: LanguageCode,
-  isEnabled: boolean,
+  isEnabled = true,
 ): SentenceTranslation {
   const { api } = useServices();
   const isOnline = useIsOnline();
@@ -30,10 +29,8 @@ export function useSentenceTranslation(
     enabled: isEnabled && isOnline,
   });
 
-  const idleState = { isLoading: false, retry: () => void refetch() };
-  if (!isEnabled) return idleState;
-  if (data) return { ...idleState, translation: data.translation };
-  if (!isOnline) return { ...idleState, errorMessage: "Translating needs a connection." };
-  if (error) return { ...idleState, errorMessage: getErrorMessage(error) };
-  return { ...idleState, isLoading: true };
+  const retry = (): void => void refetch();
+  if (data) return { retry, translation: data.translation };
+  if (!isOnline) return { retry, errorMessage: "Translating needs a connection." };
+  return { retry, errorMessage: error ? getErrorMessage(error) : undefined };
 }

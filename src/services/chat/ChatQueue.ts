@@ -22,7 +22,7 @@ export type ChatJobState =
 
 /**
  * Delivers the pending turns of each queued conversation, one at a time and oldest first.
- * The store holds the queue itself, so a turn outlasts its screen and a restart.
+ * The queue is persisted in the store, so delivery continues after navigation or a restart.
  */
 export class ChatQueue extends Observable {
   private readonly dependencies: ChatDependencies;

@@ -46,8 +46,6 @@ export async function runChatJob(
   onReplyText: (text: string) => void,
 ): Promise<void> {
   const { store, api, syncEngine } = dependencies;
-  if (conversation.revision === 0) await syncEngine.syncNow();
-
   const turnInput = turn && {
     id: turn.id,
     text: turn.text || (await transcribeTurn(dependencies, turn, conversation.lang)),
@@ -57,6 +55,8 @@ export async function runChatJob(
   const context = await loadConversationContext(store, conversation, turn);
   const request = { ...context, conversation_id: conversation.id, turn: turnInput ?? null };
 
+  // `chat` rejects a conversation that has never been synced.
+  if (conversation.revision === 0) await syncEngine.syncNow();
   const { records } = await api.stream(chatContract, request, (chunk) => {
     if (chunk.type === "reply_text") onReplyText(chunk.text);
     // The result repeats these records, so a failed write is retried and reported below.

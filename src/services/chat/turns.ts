@@ -47,3 +47,17 @@ export function deleteTurnAndReply(transaction: StoreTransaction, turn: Message)
   transaction.delete("messages", turn.id);
   transaction.delete("messages", deriveReplyId(turn.id));
 }
+
+/** Replaces `turn` and its reply with a new turn that keeps the recording. */
+export function replaceTurn(
+  store: RecordStore,
+  transaction: StoreTransaction,
+  turn: Message,
+  replacement: Pick<NewTurn, "id" | "text">,
+): void {
+  const { id, conversation_id, audio_url } = turn;
+  // After a double press, the first write has already replaced `turn`.
+  if (!store.getRecord("messages", id)) return;
+  deleteTurnAndReply(transaction, turn);
+  addTurn(store, transaction, { ...replacement, conversation_id, audio_url });
+}

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, expect, test, vi } from "vitest";
 
-import { deleteOrphanedRecordings, readRecording, saveRecording } from "@/src/services/recordings";
+import { addSpokenTurn, deleteOrphanedRecordings, readRecording } from "@/src/services/recordings";
 
 import { CONVERSATION_ID, createChatFixture } from "./chatFixture";
 
@@ -21,9 +21,16 @@ const RECORDING = { uri: "file:///cache/recording.m4a", durationMs: 1500 };
 
 beforeEach(() => fileNames.clear());
 
-test("a recording is kept while its conversation exists", async () => {
+async function createStoreWithSpokenTurn() {
   const { store } = await createChatFixture();
-  const name = await saveRecording(store, CONVERSATION_ID, RECORDING);
+  await store.loadChildRecords("messages", CONVERSATION_ID);
+  await addSpokenTurn(store, CONVERSATION_ID, RECORDING);
+  return store;
+}
+
+test("a recording is kept while its conversation exists", async () => {
+  const store = await createStoreWithSpokenTurn();
+  const [{ audio_url: name }] = store.getChildRecords("messages", CONVERSATION_ID);
 
   await deleteOrphanedRecordings(store);
 
@@ -31,8 +38,7 @@ test("a recording is kept while its conversation exists", async () => {
 });
 
 test("a recording is deleted with its conversation", async () => {
-  const { store } = await createChatFixture();
-  await saveRecording(store, CONVERSATION_ID, RECORDING);
+  const store = await createStoreWithSpokenTurn();
   await store.write((transaction) => transaction.delete("conversations", CONVERSATION_ID));
 
   await deleteOrphanedRecordings(store);

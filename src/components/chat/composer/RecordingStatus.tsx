@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,6 +41,8 @@ function LevelMeter({ levels }: { levels: number[] }): ReactElement {
 /** Replaces the text input while the microphone is on. */
 export function RecordingStatus({ voiceInput }: { voiceInput: VoiceInput }): ReactElement {
   const { colors } = useTheme();
+  // The screen's auto-lock would cancel a hands-free recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { durationMs, levels } = voiceInput.measurements;
   const remainingSeconds = Math.ceil((MAX_AUDIO_DURATION_MS - durationMs) / 1000);
   const isEnding = remainingSeconds <= COUNTDOWN_SECONDS;

@@ -32,7 +32,7 @@ function saveDraft(
   transaction.setLocalValue(DRAFTS, Object.fromEntries(entries));
 }
 
-/** The composer's text, which outlasts the screen and a restart. */
+/** The composer's text, persisted on the device. */
 export function useDraft(conversationId: string): [string, (text: string) => void] {
   const { store } = useSession();
   const write = useWrite();

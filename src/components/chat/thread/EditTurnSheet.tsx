@@ -10,14 +10,10 @@ import { CharacterCounter } from "../composer/CharacterCounter";
 import { useMessageTextSettings } from "../MessageText";
 import { useTurnActions } from "../useTurnActions";
 
+type EditTurnSheetProps = { turn: Message; onClose: () => void };
+
 /** Resending deletes `turn`, which unmounts the sheet. */
-export function EditTurnSheet({
-  turn,
-  onClose,
-}: {
-  turn: Message;
-  onClose: () => void;
-}): ReactElement {
+export function EditTurnSheet({ turn, onClose }: EditTurnSheetProps): ReactElement {
   const { lang } = useMessageTextSettings();
   const { resendTurn } = useTurnActions(turn.conversation_id);
   const [text, setText] = useState(turn.text);

@@ -5,20 +5,21 @@ import { useEffect, useState, type ReactElement } from "react";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { useSession } from "@/src/hooks/useSession";
 import { useToast } from "@/src/hooks/useToast";
-import { setAudioMode } from "@/src/services/recorder";
+import { initializeAudioMode } from "@/src/services/audioMode";
 import { getRecordingUri } from "@/src/services/recordings";
 import { stopSpeech } from "@/src/services/speech";
 
 /** Plays `uri` while it is mounted, so that only a playing recording holds a native player. */
-function ActivePlayback({ uri, onEnd }: { uri: string; onEnd: () => void }): ReactElement {
-  const player = useAudioPlayer(uri);
+function ActivePlayback({ uri, onEnd }: { uri: string; onEnd: () => void }): null {
+  // By default iOS deactivates the audio session at the end, which cuts off a new recording.
+  const player = useAudioPlayer(uri, { keepAudioSessionActive: true });
   useEffect(() => {
     player.play();
   }, [player]);
   useEventListener(player, "playbackStatusUpdate", ({ didJustFinish }) => {
     if (didJustFinish) onEnd();
   });
-  return <IconButton icon="stop" label="Stop" color="onFill" onPress={onEnd} />;
+  return null;
 }
 
 export function RecordingButton({ recordingName }: { recordingName: string }): ReactElement {
@@ -29,17 +30,20 @@ export function RecordingButton({ recordingName }: { recordingName: string }): R
   const playRecording = async (): Promise<void> => {
     const uri = await getRecordingUri(store, recordingName);
     if (!uri) return showToast("This recording isn't on this device.");
-    await Promise.all([stopSpeech(), setAudioMode("playback")]);
+    await Promise.all([stopSpeech(), initializeAudioMode()]);
     setPlayingUri(uri);
   };
+  const stopPlayback = (): void => setPlayingUri(undefined);
 
-  if (playingUri) return <ActivePlayback uri={playingUri} onEnd={() => setPlayingUri(undefined)} />;
   return (
-    <IconButton
-      icon="play"
-      label="Play my recording"
-      color="onFill"
-      onPress={() => playRecording().catch(showError)}
-    />
+    <>
+      <IconButton
+        icon={playingUri ? "stop" : "play"}
+        label={playingUri ? "Stop" : "Play my recording"}
+        color="onFill"
+        onPress={playingUri ? stopPlayback : () => playRecording().catch(showError)}
+      />
+      {playingUri ? <ActivePlayback uri={playingUri} onEnd={stopPlayback} /> : null}
+    </>
   );
 }

@@ -35,14 +35,10 @@ function TypingIndicator(): ReactElement {
   );
 }
 
-/** The reply to job `jobId` while it is generated. It gives way to the stored message. */
-export function StreamingReply({
-  jobId,
-  text,
-}: {
-  jobId: string;
-  text: string;
-}): ReactElement | null {
+type StreamingReplyProps = { jobId: string; text: string };
+
+/** The reply to job `jobId` while it is generated. Renders nothing once the reply is stored. */
+export function StreamingReply({ jobId, text }: StreamingReplyProps): ReactElement | null {
   const { lang } = useMessageTextSettings();
   const replyId = deriveReplyId(jobId);
   const isStored = useStoreSelector((store) => store.getRecord("messages", replyId) !== undefined);

@@ -48,6 +48,7 @@ export function Thread({ conversation, messages, bottomInset }: ThreadProps): Re
       ListFooterComponentStyle={styles.opening}
       initialNumToRender={8}
       windowSize={5}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={{ marginBottom: bottomInset }}
       contentContainerStyle={styles.content}

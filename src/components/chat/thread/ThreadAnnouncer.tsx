@@ -20,9 +20,9 @@ function describeLatestExchange(messages: Message[]): string {
 
 /** Tells screen readers when a reply and its feedback have arrived. It is not visible. */
 export function ThreadAnnouncer({ messages }: { messages: Message[] }): ReactElement {
-  const [messageCountAtMount] = useState(messages.length);
-  const announcement =
-    messages.length > messageCountAtMount ? describeLatestExchange(messages) : "";
+  const latestId = messages.at(-1)?.id;
+  const [latestIdAtMount] = useState(latestId);
+  const announcement = latestId === latestIdAtMount ? "" : describeLatestExchange(messages);
   useAnnouncement(announcement);
   return (
     <Text aria-live="polite" style={styles.invisible}>
