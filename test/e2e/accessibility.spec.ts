@@ -14,13 +14,20 @@ const AXE_OPTIONS_BY_COLOR_SCHEME = {
   dark: { runOnly: ["color-contrast", "link-in-text-block"] },
 };
 
-async function setColorScheme(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  // The media query's listeners run in the next frame, and React renders in a task after it.
-  await page.evaluate(async () => {
+/** Media query listeners run in the next frame, and React renders in a task after it. */
+function waitForRender(page) {
+  return page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestIdleCallback);
   });
+}
+
+/** Navigates as the browser's history buttons do, which is much quicker than a page load. */
+function openPath(page, path) {
+  return page.evaluate((url) => {
+    history.replaceState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, `/${path}`);
 }
 
 function findSeriousViolations(page, axeOptions) {
@@ -39,14 +46,16 @@ async function findProblems(page, screens, recordIds = {}) {
     const isProblem = message.type() === "error" || message.type() === "warning";
     if (isProblem) problems.push(`${page.url()} console: ${message.text()}`);
   });
-  await page.addInitScript({ path: require.resolve("axe-core/axe.min.js") });
+  await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
 
   for (const [, path, loadedText] of screens) {
-    await page.goto(`/${resolvePath(path, recordIds)}`);
+    await openPath(page, resolvePath(path, recordIds));
+    await waitForRender(page);
     await expect(getVisibleText(page, loadedText).first()).toBeVisible();
 
     for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_COLOR_SCHEME)) {
-      await setColorScheme(page, colorScheme);
+      await page.emulateMedia({ colorScheme });
+      await waitForRender(page);
       const violations = await findSeriousViolations(page, axeOptions);
       problems.push(...violations.map((violation) => `/${path} ${colorScheme} ${violation}`));
     }
@@ -55,6 +64,9 @@ async function findProblems(page, screens, recordIds = {}) {
 }
 
 test("the signed-out screens pass axe and log no errors", async ({ page }) => {
+  await page.goto("/");
+  await expect(getVisibleText(page, "Sign in")).toBeVisible();
+
   expect(await findProblems(page, SIGNED_OUT_SCREENS)).toEqual([]);
 });
 
