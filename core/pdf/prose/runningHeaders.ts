@@ -29,9 +29,10 @@ function isSmallPrint(line: Line, bodySize: number): boolean {
 /** Returns the lines in the top and bottom margin that white space separates from the body. */
 function findMarginLines({ lines, height }: PageLayout, bodySize: number): Line[] {
   const bands = splitAtGaps(lines, (line) => [line.pageTop, line.pageBottom], 0.9 * bodySize);
-  // The last band is never a header: a page may have just one line, at its top.
+  // A page's only band is its body, even at the top, unless it is a bare page number.
+  const canHaveHeader = bands.length > 1 || lines.every((line) => PAGE_NUMBER.test(line.text));
   const headerBands = bands
-    .slice(0, bands.length > 1 ? 1 : 0)
+    .slice(0, canHaveHeader ? 1 : 0)
     .filter(([line]) => line.pageBottom < MARGIN_HEIGHT * height);
   const footerBands = bands
     .slice(-2)

@@ -94,6 +94,12 @@ describe("running headers", () => {
     expect(await extractWithMargins((index) => [{ x: 60, ...getRun(index) }])).toEqual(BODY_TEXTS);
   });
 
+  test("removes the page number at the top of a blank page", async () => {
+    const pages = [typesetLines(["El faro."]), [{ text: "ii", x: 60, y: 100 }]];
+
+    expect(await extractPages("es", pages)).toEqual(["El faro.", ""]);
+  });
+
   test("keeps numbered headings", async () => {
     const pageTexts = await extractWithMargins((index) => [
       { text: `Lección ${index + 1}`, x: 60, y: 100, size: 16 },
