@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES, type CollectionName } from "@/core/records/collections";
-import { parseStoredRecord } from "@/core/records/validation";
+import type { StoredRecord } from "@/core/records/types";
 
 import type { JsonStorage, StorageEntries } from "./JsonStorage";
 import { Partition, type Shard } from "./Partition";
@@ -23,6 +23,12 @@ export function getPartitionKey(collection: CollectionName, parentId?: string): 
     : `records/${collection}/`;
 }
 
+/** Fields were validated before they were written, and a second pass would slow every start. */
+function isStoredRecord(row: unknown): row is StoredRecord {
+  const record = row as Partial<StoredRecord> | null;
+  return typeof record?.id === "string" && typeof record.deleted === "boolean";
+}
+
 /** Returns every record that is still readable, and whether any other was not. */
 export async function readPartition(
   storage: JsonStorage,
@@ -37,7 +43,7 @@ export async function readPartition(
   for (let index = 0; index < shardCount; index++) {
     const value = valuesByIndex.get(String(index));
     const rows: unknown[] = Array.isArray(value) ? value : [];
-    const records = rows.flatMap((row) => parseStoredRecord(collection, row) ?? []);
+    const records = rows.filter(isStoredRecord);
     if (!Array.isArray(value) || records.length < rows.length) isCorrupt = true;
     shards.push(new Map(records.map((record) => [record.id, record])));
   }

@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { parseItems } from "@/core/exercises/items";
 import { deriveWordId } from "@/core/records/ids";
+import { parseStoredRecord } from "@/core/records/validation";
 import { getTokens } from "@/core/text/tokens";
 import { parsePlayback } from "@/core/video/playback";
 import { MemoryStorage } from "@/test/doubles/MemoryStorage";
@@ -24,14 +25,17 @@ function findItem(kind) {
   return store.getRecords("libraryItems").find((item) => item.kind === kind);
 }
 
-test.each(SHARD_KEYS)("%s opens with every record that is not deleted", async (key) => {
+test.each(SHARD_KEYS)("%s opens with every live record, in the current schema", async (key) => {
   const [, collection, parentId] = key.match(/^records\/(\w+)\/(?:(.+)\/)?\d+$/);
+  const expectedRecords = valuesByKey[key]
+    .filter(({ deleted }) => !deleted)
+    .map((row) => parseStoredRecord(collection, row));
 
   const records = parentId
     ? await store.loadChildRecords(collection, parentId)
     : store.getRecords(collection);
 
-  expect(records).toMatchObject(valuesByKey[key].filter(({ deleted }) => !deleted));
+  expect(records).toEqual(expectedRecords);
 });
 
 test("the next sync pushes the unsent change and resumes from the stored cursors", () => {
