@@ -5,12 +5,12 @@ import type { ColorName } from "@/src/theme/theme";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { TEXT_VARIANTS, type TextVariant } from "@/src/theme/typography";
 
-import { getDirectionStyle, getLanguageProps } from "./textLanguage";
+import { getLanguageProps, getLanguageStyle } from "./textLanguage";
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
-  /** The content's language, when it is not English: sets direction, glyph forms and voice. */
+  /** The content's language, when it is not English: see `textLanguage.ts` for its effects. */
   lang?: string;
   isCentered?: boolean;
 };
@@ -31,7 +31,7 @@ export function Text({
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color] },
-        getDirectionStyle(lang),
+        getLanguageStyle(lang),
         isCentered && { textAlign: "center" },
         style,
       ]}

@@ -8,7 +8,7 @@ import { FONTS } from "@/src/theme/typography";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { getDirectionStyle, getLanguageProps } from "./textLanguage";
+import { getLanguageProps, getLanguageStyle } from "./textLanguage";
 import { useAnnouncement } from "./useAnnouncement";
 
 export type TextFieldProps = Omit<TextInputProps, "onFocus"> & {
@@ -71,7 +71,7 @@ export function TextField({
             styles.input,
             { color: colors.text },
             props.multiline && styles.multiline,
-            getDirectionStyle(valueLang),
+            getLanguageStyle(valueLang),
             style,
           ]}
         />

@@ -11,6 +11,8 @@ export function getLanguageProps(lang: string | undefined): {
   return Platform.OS === "web" ? { lang } : { accessibilityLanguage: lang };
 }
 
-export function getDirectionStyle(lang: string | undefined): TextStyle | undefined {
+export function getLanguageStyle(lang: string | undefined): TextStyle | undefined {
+  // Unless the phone lists Japanese as a language, the fallback font can have Chinese glyph forms.
+  if (lang === "ja" && Platform.OS === "ios") return { fontFamily: "Hiragino Sans" };
   return lang && isRightToLeft(lang) ? RIGHT_TO_LEFT_STYLE : undefined;
 }

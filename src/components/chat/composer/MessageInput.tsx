@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
 import { LANGUAGES, type LanguageCode } from "@/core/languages";
-import { getDirectionStyle, getLanguageProps } from "@/src/components/ui/textLanguage";
+import { getLanguageProps, getLanguageStyle } from "@/src/components/ui/textLanguage";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { FONTS } from "@/src/theme/typography";
 
@@ -36,7 +36,7 @@ export function MessageInput({ lang, onSubmit, ...props }: MessageInputProps): R
       style={[
         styles.input,
         AUTO_GROW_STYLE,
-        getDirectionStyle(valueLang),
+        getLanguageStyle(valueLang),
         { color: colors.text, backgroundColor: colors.canvas },
         { borderColor: isFocused ? colors.graphic : colors.canvas },
       ]}
