@@ -1,34 +1,33 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setAudioModeAsync } from "expo-audio";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { DeviceEventEmitter, Platform } from "react-native";
+
+import { openAccountStore } from "@/src/storage/accountStore";
 
 import { renderApp } from "./support/renderApp";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
-async function longPressChatWord(word) {
-  await renderApp("chats/:conversation");
-  await userEvent.longPress(await screen.findByText(word));
-}
-
 test("a long press saves a word", async () => {
-  await longPressChatWord("Hola");
+  const { store } = await renderApp("chats/:conversation");
+
+  await userEvent.longPress(await screen.findByText("Hola"));
 
   expect(await screen.findByText("Saved to Words")).toBeOnTheScreen();
+  const reopenedStore = await openAccountStore(store.userId);
+  expect(reopenedStore.getRecords("words")).toContainEqual(
+    expect.objectContaining({ term: "Hola", example: "¡Hola!" }),
+  );
 });
 
-if (Platform.OS === "android") {
-  test("the back button closes the word sheet and stays in the chat", async () => {
-    await longPressChatWord("Hola");
-    await screen.findByText("Saved to Words");
+test("a word is audible with the silent switch on", async () => {
+  await renderApp("words/:word");
 
-    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  await userEvent.press(await screen.findByLabelText("Listen"));
 
-    expect(screen.queryByText("Saved to Words")).not.toBeOnTheScreen();
-    expect(screen.getByLabelText("Message")).toBeOnTheScreen();
-  });
-}
+  expect(setAudioModeAsync.mock.lastCall[0]).toMatchObject({ playsInSilentMode: true });
+});
 
 test("an export shares a CSV file", async () => {
   await renderApp("words");

@@ -18,7 +18,7 @@ export function SentenceCard({ sentence, lang }: SentenceCardProps): ReactElemen
   const { colors } = useTheme();
   const { native_lang } = useProfile();
   const isOnline = useIsOnline();
-  const { translation, errorMessage, retry } = useSentenceTranslation(sentence, lang, true);
+  const { translation, errorMessage, retry } = useSentenceTranslation(sentence, lang);
   useAnnouncement(translation ?? errorMessage);
 
   return (

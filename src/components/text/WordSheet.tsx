@@ -5,12 +5,15 @@ import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
 import { SheetPanel } from "@/src/components/ui/SheetPanel";
 import { useAndroidBack } from "@/src/hooks/useAndroidBack";
 import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
+import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { useSelectedWord } from "./useWordSelection";
 import type { SelectedWord, WordSelection } from "./WordSelection";
 import { WordSheetContent } from "./WordSheetContent";
 
 const MAX_HEIGHT_FRACTION = 0.6;
+/** Fits a short meaning and every control, also on a phone in landscape. */
+const MIN_HEIGHT_LIMIT = 310;
 
 type WordSheetProps = {
   selection: WordSelection;
@@ -32,7 +35,9 @@ function OpenWordSheet({
   selectedWord,
   onHeightChange,
 }: WordSheetProps & { selectedWord: SelectedWord }): ReactElement {
+  const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const maxHeight = Math.max(height * MAX_HEIGHT_FRACTION, MIN_HEIGHT_LIMIT);
   const closeSheet = (): void => selection.clear();
   useAndroidBack(useIsFocused(), closeSheet);
   useKeyboardShortcuts({ Escape: closeSheet });
@@ -48,7 +53,7 @@ function OpenWordSheet({
       role="dialog"
       aria-label="Word"
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
-      style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
+      style={[styles.sheet, { maxHeight, borderColor: colors.line }]}
     >
       <WordSheetContent selection={selection} selectedWord={selectedWord} />
     </SheetPanel>
@@ -56,5 +61,12 @@ function OpenWordSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  sheet: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
 import { Divider } from "@/src/components/ui/Divider";
@@ -18,6 +18,9 @@ import { useFocusOnMount } from "./useFocusOnMount";
 import { useSelectedMeaning } from "./useSelectedMeaning";
 import type { SelectedWord, WordSelection } from "./WordSelection";
 
+/** In a shorter window, or with larger text, pinned controls would hide the meaning. */
+const MIN_HEIGHT_FOR_PINNED_CONTROLS = 520;
+
 type WordSheetContentProps = { selection: WordSelection; selectedWord: SelectedWord };
 
 export function WordSheetContent({ selection, selectedWord }: WordSheetContentProps): ReactElement {
@@ -27,6 +30,8 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
   const scrollView = useRef<ScrollView>(null);
   const heading = useRef<View>(null);
   useFocusOnMount(heading);
+  const { height, fontScale } = useWindowDimensions();
+  const areControlsPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
 
   const savedWord = useRecord("words", wordId);
   const lookup = useSelectedMeaning(selectedWord, savedWord);
@@ -38,6 +43,25 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
     selection.keepWord();
     navigation.navigate("EditWord", { wordId });
   };
+
+  const controls = (
+    <View style={styles.controls}>
+      <SelectionSteps passage={passage} range={range} onResize={(next) => selection.resize(next)} />
+      <Divider />
+      <SaveStatusRow selection={selection} savedWord={savedWord} />
+      <View style={styles.row}>
+        <Button
+          label={isSentenceShown ? "Hide translation" : "Translate sentence"}
+          icon="language"
+          variant="secondary"
+          isCompact
+          onPress={() => setTranslatedSentence(isSentenceShown ? null : example)}
+          style={styles.translateButton}
+        />
+        <IconButton icon="times" label="Close" isTinted onPress={() => selection.clear()} />
+      </View>
+    </View>
+  );
 
   return (
     <>
@@ -58,37 +82,19 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
           {savedWord && <StarButton word={savedWord} />}
         </TermHeading>
         <MeaningSection lookup={lookup} onAddMeaning={savedWord && openEditor} />
+        {!areControlsPinned && controls}
         {isSentenceShown && <SentenceCard sentence={example} lang={lang} />}
       </ScrollView>
-
-      {/* The controls are anchored to the bottom, so they do not move while the meaning loads. */}
-      <View style={styles.controls}>
-        <SelectionSteps
-          passage={passage}
-          range={range}
-          onResize={(next) => selection.resize(next)}
-        />
-        <Divider />
-        <SaveStatusRow selection={selection} savedWord={savedWord} />
-        <View style={styles.row}>
-          <Button
-            label={isSentenceShown ? "Hide translation" : "Translate sentence"}
-            icon="language"
-            variant="secondary"
-            isCompact
-            onPress={() => setTranslatedSentence(isSentenceShown ? null : example)}
-            style={styles.translateButton}
-          />
-          <IconButton icon="times" label="Close" isTinted onPress={() => selection.clear()} />
-        </View>
-      </View>
+      {/* Pinned controls do not move while the meaning loads. */}
+      {areControlsPinned && <View style={styles.footer}>{controls}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   details: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-  controls: { gap: 4, paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
+  controls: { gap: 4 },
+  footer: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
   row: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   translateButton: { flex: 1 },
 });

@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { LibraryItem, Word } from "@/core/records/types";
 import { formatDuration } from "@/core/text/format";
-import { Icon } from "@/src/components/ui/Icon";
 import { IconBadge } from "@/src/components/ui/IconBadge";
-import { ListRow } from "@/src/components/ui/ListRow";
+import { NavigationRow } from "@/src/components/ui/NavigationRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { SpeakButton } from "@/src/components/ui/SpeakButton";
@@ -28,11 +27,6 @@ export function WordContextSection({ word }: { word: Word }): ReactElement | nul
   const conversation = useRecord("conversations", word.source_conversation_id);
   if (!example && !item && !conversation) return null;
 
-  const linkProps = {
-    titleLang: lang,
-    numberOfLines: 2,
-    trailing: <Icon name="chevron-right" size={14} color="muted" />,
-  };
   return (
     <>
       <SectionTitle>In context</SectionTitle>
@@ -44,18 +38,20 @@ export function WordContextSection({ word }: { word: Word }): ReactElement | nul
           </View>
         ) : null}
         {item && (
-          <ListRow
-            {...linkProps}
+          <NavigationRow
             title={item.title}
+            titleLang={lang}
+            numberOfLines={2}
             subtitle={formatPosition(item, source_position)}
             leading={<IconBadge icon={item.kind === "video" ? "play" : "book-open"} />}
             onPress={() => openLibraryItem(navigation, item, source_position ?? undefined)}
           />
         )}
         {conversation && (
-          <ListRow
-            {...linkProps}
+          <NavigationRow
             title={conversation.title}
+            titleLang={lang}
+            numberOfLines={2}
             subtitle="Conversation"
             leading={<IconBadge icon="comments" />}
             onPress={() => navigation.navigate("Chat", { conversationId: conversation.id })}

@@ -5,6 +5,7 @@ import { createWord } from "@/test/fixtures/records";
 
 import { expect, getButton, openTab, signIn, test } from "../support/app";
 import { getConversationRow, getPartnerTexts, openConversation } from "../support/chat";
+import { holdWord } from "../support/words";
 
 const SAMPLES = {
   es: { text: "¿Dónde está el árbol?", word: "Dónde" },
@@ -29,16 +30,6 @@ const CORRECTED_TURN = {
   verdict: "corrected",
   correction: "Compré dos manzanas.",
 };
-
-/** Holds the pointer on `word` until the word sheet opens, and returns the sheet. */
-async function holdWord(page, text, word) {
-  const sheet = page.getByRole("dialog", { name: "Word" });
-  await text.getByText(word, { exact: true }).hover();
-  await page.mouse.down();
-  await expect(sheet).toBeVisible();
-  await page.mouse.up();
-  return sheet;
-}
 
 test("holding a word saves it with its sentence, in all 15 languages", async ({
   page,

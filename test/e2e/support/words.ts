@@ -42,3 +42,13 @@ export async function openReader(page, learner, text, words = {}) {
   await page.getByRole("button", { name: /^Un cuento/ }).click();
   await expect(page.getByText(text)).toBeVisible();
 }
+
+/** Holds the pointer on `word` until the word sheet opens, and returns the sheet. */
+export async function holdWord(page, text, word) {
+  const sheet = getWordSheet(page);
+  await text.getByText(word, { exact: true }).hover();
+  await page.mouse.down();
+  await expect(sheet).toBeVisible();
+  await page.mouse.up();
+  return sheet;
+}
