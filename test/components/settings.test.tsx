@@ -1,6 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 
+import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
+import { AppError } from "@/core/errors";
 import { openRecordingFiles } from "@/src/services/recordingFiles";
 
 import { renderApp } from "./support/renderApp";
@@ -47,4 +49,14 @@ test("signing out deletes the account's recordings", async () => {
   await signOut();
 
   expect(recordingFile.exists).toBe(false);
+});
+
+test("a tap dismisses the toast of a failed sync", async () => {
+  const toastMessage = getErrorMessage(new AppError("network_unavailable"));
+  await renderApp("settings");
+  await userEvent.press(await screen.findByText("Sync now"));
+
+  await userEvent.press(await screen.findByText(toastMessage));
+
+  expect(screen.queryByText(toastMessage)).not.toBeOnTheScreen();
 });

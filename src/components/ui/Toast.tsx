@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
@@ -25,7 +25,9 @@ const HEADER_HEIGHT = 68;
 
 type Toast = { message: string; action?: ToastAction };
 
-const ToastStateContext = createContext<{ toast?: Toast; activeOutletId?: string }>({});
+type ToastState = { toast?: Toast; activeOutletId?: string; dismissToast: () => void };
+
+const ToastStateContext = createContext<ToastState>({ dismissToast: () => undefined });
 
 /** Registers an outlet and returns the function that unregisters it. */
 const RegisterOutletContext = createContext<((outletId: string) => () => void) | null>(null);
@@ -33,6 +35,7 @@ const RegisterOutletContext = createContext<((outletId: string) => () => void) |
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast>();
   const [outletIds, setOutletIds] = useState<string[]>([]);
+  const dismissToast = (): void => setToast(undefined);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -42,13 +45,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [toast]);
 
   const [controls] = useState<ToastControls>(() => ({
-    showToast: (message, action) => {
-      const runAction = (): void => {
-        setToast(undefined);
-        action?.onPress();
-      };
-      setToast({ message, action: action && { label: action.label, onPress: runAction } });
-    },
+    showToast: (message, action) => setToast({ message, action }),
     showError: (error) => setToast({ message: getErrorMessage(error) }),
   }));
 
@@ -60,7 +57,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastControlsContext value={controls}>
       <RegisterOutletContext value={registerOutlet}>
-        <ToastStateContext value={{ toast, activeOutletId: outletIds.at(-1) }}>
+        <ToastStateContext value={{ toast, activeOutletId: outletIds.at(-1), dismissToast }}>
           {children}
           <ToastOutlet />
         </ToastStateContext>
@@ -73,13 +70,18 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 export function ToastOutlet(): ReactElement | null {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { toast, activeOutletId } = use(ToastStateContext);
+  const { toast, activeOutletId, dismissToast } = use(ToastStateContext);
   const registerOutlet = use(RegisterOutletContext);
   const outletId = useId();
 
   useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
 
   if (!toast || outletId !== activeOutletId) return null;
+
+  const runAction = (): void => {
+    dismissToast();
+    toast.action?.onPress();
+  };
   return (
     <View style={[styles.outlet, { top: top + HEADER_HEIGHT }]}>
       <FadeIn
@@ -89,11 +91,13 @@ export function ToastOutlet(): ReactElement | null {
         aria-live="polite"
         style={[styles.toast, { backgroundColor: colors.text }]}
       >
-        <Text variant="caption" color="canvas" style={styles.message}>
-          {toast.message}
-        </Text>
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissToast} style={styles.message}>
+          <Text variant="caption" color="canvas">
+            {toast.message}
+          </Text>
+        </Pressable>
         {toast.action && (
-          <Touchable onPress={toast.action.onPress} style={styles.action}>
+          <Touchable onPress={runAction} style={styles.action}>
             <Text variant="label" color="canvas">
               {toast.action.label}
             </Text>
