@@ -12,6 +12,7 @@ const PUNCTUATION_END = /(?!-)\p{P}$/u;
 const UPPERCASE_START = /^\P{L}*\p{Lu}/u;
 const DIALOGUE_START = /^(?:[—–"“„«»‘「『]|[\p{L}\p{M} ]{1,20}[:：])/u;
 const LIST_ITEM_START = /^(?:[-*•] |\d{1,2}[.)] )/;
+const INDENTED_START = /^(?:[\t\u3000]|\s{2})/;
 const HYPHENATED_END = /\p{L}-$/u;
 
 /** Returns the width of `text` in columns, where a CJK character takes two. */
@@ -43,6 +44,17 @@ function isWrapBreak(line: string, nextLine: string, width: number): boolean {
 function removeWrapBreak(line: string, nextLine: string): string {
   if (HYPHENATED_END.test(line)) return /^\p{Ll}/u.test(nextLine) ? line.slice(0, -1) : line;
   return UNSPACED_CHARACTER.test(line.slice(-1) + nextLine[0]) ? line : `${line} `;
+}
+
+/** Inserts a blank line before each paragraph that only a first-line indent marks. */
+export function separateIndentedParagraphs(lines: string[]): string[] {
+  return lines.flatMap((line, index) => {
+    if (index === 0 || !INDENTED_START.test(line)) return line;
+    const previousLine = lines[index - 1];
+    const isParagraphEnd =
+      !INDENTED_START.test(previousLine) && SENTENCE_END.test(previousLine.trimEnd());
+    return isParagraphEnd ? ["", line] : line;
+  });
 }
 
 /** Joins a block of non-empty lines into prose. Verse, lists and dialogue keep their line breaks. */

@@ -1,19 +1,29 @@
-import { unwrapLines } from "./hardWrap";
+import { separateIndentedParagraphs, unwrapLines } from "./hardWrap";
 
 const LINE_BREAKS = /\r\n|[\r\v\u0085\u2028]/g;
 const PARAGRAPH_BREAKS = /[\f\u2029]/g;
-const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\uFEFF\u200B]/gu;
+const SOFT_HYPHEN_BREAKS = /\u00AD\n/g;
+const CONTROL_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+/** Soft hyphens, zero-width spaces, byte order marks and image placeholders. Joiners are kept. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u2060\uFEFF\uFFFC]/g;
+/** The reader takes the direction from the item's language. */
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const SPACE_RUNS = /[ \t\u00A0]{2,}|\t/g;
 
 /** Returns clean prose, with paragraphs separated by one blank line. */
 export function normalizePastedText(pastedText: string): string {
-  const trimmedLines = pastedText
+  const lines = pastedText
     .replace(LINE_BREAKS, "\n")
     .replace(PARAGRAPH_BREAKS, "\n\n")
+    .replace(SOFT_HYPHEN_BREAKS, "-\n")
+    .replace(CONTROL_CHARACTERS, "")
     .replace(INVISIBLE_CHARACTERS, "")
-    .replace(/[ \t]{2,}|\t/g, " ")
+    .replace(DIRECTION_MARKS, "")
     .normalize("NFC")
-    .split("\n")
-    .map((line) => line.trim());
+    .split("\n");
+  const trimmedLines = separateIndentedParagraphs(lines).map((line) =>
+    line.trim().replace(SPACE_RUNS, " "),
+  );
 
   const blocks = trimmedLines
     .join("\n")

@@ -8,15 +8,18 @@ import { normalizePastedText } from "./normalizePastedText";
 
 export const MAX_TEXT_CHARACTERS = 100_000;
 const MAX_SUGGESTED_TITLE_LENGTH = 48;
+const TITLE_SEARCH_LENGTH = 500;
+const LETTER = /\p{L}/u;
 
 /** A Windows line break counts as one character, as it does in an editor. */
 export function countPastedCharacters(text: string): number {
   return countCharacters(text.trim().replaceAll("\r\n", "\n"));
 }
 
-/** Returns the first line, shortened at a clause or word boundary if it is long. */
+/** Returns the first line with a letter, shortened at a clause or word boundary if it is long. */
 export function suggestTitle(text: string): string {
-  const [firstLine] = normalizePastedText(text.trimStart().slice(0, 500)).split("\n", 1);
+  const lines = normalizePastedText(text.trimStart().slice(0, TITLE_SEARCH_LENGTH)).split("\n");
+  const firstLine = lines.find((line) => LETTER.test(line)) ?? lines[0];
   const heading = firstLine.replace(/^#+ /, "");
   if (heading.length <= MAX_SUGGESTED_TITLE_LENGTH) return heading.replace(/(?<=.)[.,;:。、]$/, "");
 
@@ -30,7 +33,7 @@ export const textImportSchema = z
     title: optionalTitleSchema,
     text: z
       .string()
-      .regex(/\p{L}/u, "Paste some text to read.")
+      .regex(LETTER, "Paste some text to read.")
       .refine(
         (text) => countPastedCharacters(text) <= MAX_TEXT_CHARACTERS,
         `A text can have up to ${formatNumber(MAX_TEXT_CHARACTERS)} characters. Import it in parts.`,

@@ -21,6 +21,11 @@ describe("normalizePastedText", () => {
     ["runs of blank lines", `\n\n${PARAGRAPHS.join("\n \n\t\n\n")}\n\n`],
     ["stray spaces", `  ${CLEAN_TEXT.replaceAll(", ", ",   ")} `],
     ["one paragraph per line", PARAGRAPHS.join("\n")],
+    ["soft hyphens", CLEAN_TEXT.replace("cuaderno", "cua\u00ADder\u00ADno")],
+    ["direction marks", `\u202B${PARAGRAPHS.join("\u202C\n\u200F\n")}`],
+    ["image placeholders", `\uFFFC\n${CLEAN_TEXT}`],
+    ["runs of no-break spaces", CLEAN_TEXT.replaceAll(", ", ",\u00A0 ")],
+    ["indents in place of blank lines", wrapText(CLEAN_TEXT, 100).replace("\n\n", "\n    ")],
     ["decomposed accents", CLEAN_TEXT.normalize("NFD")],
   ])("text with %s reads like clean text", (_description, pastedText) => {
     expect(normalizePastedText(pastedText)).toBe(CLEAN_TEXT);
@@ -36,6 +41,7 @@ describe("normalizePastedText", () => {
 
   test.each([
     ["Pasamos toda la tarde del domingo en la biblio-\nteca del barrio.", "biblioteca del"],
+    ["Pasamos toda la tarde del domingo en la biblio\u00AD\nteca del barrio.", "biblioteca del"],
     ["Wir fuhren den ganzen Tag auf der neuen Nord-\nSüd-Strecke nach Hause.", "Nord-Süd-Strecke"],
     ["毎朝、日が昇る前に、少女はノートを抱えて図書\n館へ歩いていった。", "図書館"],
   ])("a word split by a wrap is joined in %j", (pastedText, expectedText) => {
@@ -68,6 +74,7 @@ describe("normalizePastedText", () => {
 
 test.each([
   ["\uFEFF\r\n# La llave del faro\r\n\r\nCada mañana…", "La llave del faro"],
+  ["* * *\n\nEl faro\n\nCada mañana…", "El faro"],
   [CLEAN_TEXT, "Cada mañana"],
   [PARAGRAPHS[1], "El viejo guardó silencio durante un rato largo…"],
 ])("suggestTitle case %#", (text, expectedTitle) => {
