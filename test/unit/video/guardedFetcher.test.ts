@@ -1,4 +1,3 @@
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { createServer as createHttpServer } from "node:http";
 import { createServer as createHttpsServer } from "node:https";
@@ -8,18 +7,14 @@ import { gzipSync } from "node:zlib";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { createGuardedFetcher } from "@/functions/video/guardedFetcher";
+import { createKeyAndCertificate } from "@/test/fixtures/certificate";
 
 // Both addresses reach this file's own servers. Allow-listing the first makes it the public one.
 const ADDRESSES = { "public.test": "127.0.0.1", "internal.test": "::ffff:127.0.0.1" };
 const UNREACHABLE = { code: "video_site_unreachable" };
 const BLOCKED = { ...UNREACHABLE, cause: { message: expect.stringContaining("is not allowed") } };
 
-const CERTIFICATE_ARGUMENTS =
-  "req -x509 -newkey rsa:2048 -nodes -keyout - -subj /CN=public.test " +
-  "-addext subjectAltName=DNS:public.test,DNS:internal.test,IP:127.0.0.1";
-const keyAndCertificate = execFileSync("openssl", CERTIFICATE_ARGUMENTS.split(" "), {
-  stdio: "pipe",
-});
+const keyAndCertificate = createKeyAndCertificate(Object.keys(ADDRESSES));
 
 let requestedPaths = [];
 
