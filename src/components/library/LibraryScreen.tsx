@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { ITEM_KIND_LABELS, sortItemsByRecency } from "@/core/library/items";
 import { ITEM_KINDS, type ItemKind } from "@/core/records/library";
@@ -89,16 +88,12 @@ export function LibraryScreen(): ReactElement {
           />
         </ScrollContent>
       ) : (
-        <FlashList
+        // Opening an item reorders the list, and recycled rows would lose their focus order.
+        <FlatList
           key={selectedKind}
           data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <ItemCard item={item} onOpenMenu={setMenuItem} />
-            </View>
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <ItemCard item={item} onOpenMenu={setMenuItem} />}
+          contentContainerStyle={styles.list}
         />
       )}
       {menuItem && <ItemMenu item={menuItem} onClose={() => setMenuItem(undefined)} />}
@@ -109,5 +104,5 @@ export function LibraryScreen(): ReactElement {
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
   tabs: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
-  item: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  list: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
 });
