@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     aspectRatio: 16 / 9,
     backgroundColor: LETTERBOX_COLOR,
   },
-  youTubeFrame: { minHeight: MIN_YOUTUBE_HEIGHT },
+  // Yoga derives the width from `minHeight` and `aspectRatio`, which can overflow the parent.
+  youTubeFrame: { minHeight: MIN_YOUTUBE_HEIGHT, maxWidth: "100%" },
 });

@@ -9,6 +9,7 @@ import {
 } from "react-native-youtube-bridge";
 
 import type { PlaybackController } from "@/src/components/lesson/PlaybackController";
+import { useIsAppActive } from "@/src/hooks/useIsAppActive";
 
 import { TIME_UPDATE_INTERVAL_MS, type Player, type PlayerFailure } from "./Player";
 
@@ -50,6 +51,7 @@ export function YouTubePlayer({
     rel: false,
     origin: EMBED_ORIGIN,
   });
+  const isAppActive = useIsAppActive();
   const isReady = useYouTubeEvent(player, "ready") !== null;
   const progress = useYouTubeEvent(player, "progress", TIME_UPDATE_INTERVAL_MS);
 
@@ -68,6 +70,11 @@ export function YouTubePlayer({
   useEffect(() => {
     if (progress) controller.handleTimeUpdate(progress.currentTime * 1000);
   }, [progress, controller]);
+
+  // YouTube forbids background playback, and nothing pauses a WebView with the app.
+  useEffect(() => {
+    if (!isAppActive) controller.pause();
+  }, [isAppActive, controller]);
 
   useYouTubeEvent(player, "stateChange", (state) => {
     // Seeking a video that has not started yet would start it.

@@ -102,7 +102,14 @@ export function CueRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 8, paddingHorizontal: 8, borderRadius: CARD_RADIUS },
+  row: {
+    flexDirection: "row",
+    gap: 8,
+    paddingHorizontal: 8,
+    borderRadius: CARD_RADIUS,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   reversedRow: { flexDirection: "row-reverse" },
   timestamp: {
     minWidth: MIN_TOUCH_SIZE,
