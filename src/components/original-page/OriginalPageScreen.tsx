@@ -1,24 +1,28 @@
 import type { ReactElement } from "react";
 
+import { ReaderThemeScreen } from "@/src/components/reader/ReaderThemeScreen";
 import { Header } from "@/src/components/ui/Header";
 import { MissingRecordScreen } from "@/src/components/ui/MissingRecordScreen";
-import { Screen } from "@/src/components/ui/Screen";
 import { useRecord } from "@/src/hooks/useRecords";
 import type { ScreenProps } from "@/src/navigation/routes";
-import { ThemeProvider } from "@/src/theme/ThemeProvider";
 
 import { OriginalPageViewer } from "./OriginalPageViewer";
 
-export function OriginalPageScreen({ route }: ScreenProps<"OriginalPage">): ReactElement {
+export function OriginalPageScreen({
+  route,
+  navigation,
+}: ScreenProps<"OriginalPage">): ReactElement {
   const item = useRecord("libraryItems", route.params.itemId);
-  if (!item) return <MissingRecordScreen recordName="document" />;
+  if (item?.kind !== "pdf") return <MissingRecordScreen recordName="document" />;
 
   return (
-    <ThemeProvider lang={item.lang}>
-      <Screen>
-        <Header title={item.title} titleLang={item.lang} subtitle="Original page" />
-        <OriginalPageViewer item={item} initialPage={route.params.page} />
-      </Screen>
-    </ThemeProvider>
+    <ReaderThemeScreen lang={item.lang} theme={item.theme ?? "light"}>
+      <Header title={item.title} titleLang={item.lang} subtitle="Original page" />
+      <OriginalPageViewer
+        item={item}
+        requestedPageNumber={route.params.page}
+        onPageChange={(page) => navigation.setParams({ page })}
+      />
+    </ReaderThemeScreen>
   );
 }

@@ -30,13 +30,21 @@ const RENDER_ERROR_NOTICE = {
   message: "The original file couldn't be opened. You can still read its text.",
 };
 
-type OriginalPageViewerProps = { item: LibraryItem; initialPage: number };
+type OriginalPageViewerProps = {
+  item: LibraryItem;
+  requestedPageNumber: number;
+  onPageChange: (pageNumber: number) => void;
+};
 
-export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProps): ReactElement {
+export function OriginalPageViewer({
+  item,
+  requestedPageNumber,
+  onPageChange,
+}: OriginalPageViewerProps): ReactElement {
   const navigation = useAppNavigation();
   const { mediaStore } = useServices();
   const pageCount = item.page_count ?? 1;
-  const [page, setPage] = useState(clampPageNumber(initialPage, pageCount));
+  const pageNumber = clampPageNumber(requestedPageNumber, pageCount);
   const [hasRenderError, setHasRenderError] = useState(false);
   const { data: uri, isPending } = useQuery({
     queryKey: ["mediaUrl", item.file_key],
@@ -46,7 +54,7 @@ export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProp
 
   const nextPageSide = getNextPageSide(item.lang, item.vertical);
   const turnPage = (side: Side): void =>
-    setPage(clampPageNumber(getAdjacentPageNumber(page, side, nextPageSide), pageCount));
+    onPageChange(clampPageNumber(getAdjacentPageNumber(pageNumber, side, nextPageSide), pageCount));
   useKeyboardShortcuts({ ArrowLeft: () => turnPage("left"), ArrowRight: () => turnPage("right") });
 
   if (isPending) return <LoadingState />;
@@ -61,12 +69,12 @@ export function OriginalPageViewer({ item, initialPage }: OriginalPageViewerProp
     <>
       <PdfPageView
         uri={uri}
-        page={page}
-        onPageChange={setPage}
+        pageNumber={pageNumber}
+        onPageChange={onPageChange}
         onError={() => setHasRenderError(true)}
       />
       <PageTurnRow
-        pageNumber={page}
+        pageNumber={pageNumber}
         pageCount={pageCount}
         nextPageSide={nextPageSide}
         onTurn={turnPage}

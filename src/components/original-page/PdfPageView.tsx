@@ -10,22 +10,27 @@ const FIT_WIDTH = 0;
 export type PdfPageViewProps = {
   uri: string;
   /** 1-based. */
-  page: number;
+  pageNumber: number;
   /** Called when the learner scrolls to another page. */
-  onPageChange: (page: number) => void;
+  onPageChange: (pageNumber: number) => void;
   onError: () => void;
 };
 
-export function PdfPageView({ uri, page, onPageChange, onError }: PdfPageViewProps): ReactElement {
+export function PdfPageView({
+  uri,
+  pageNumber,
+  onPageChange,
+  onError,
+}: PdfPageViewProps): ReactElement {
   const { colors } = useTheme();
   const pdfRef = useRef<PdfRef>(null);
-  const visiblePageRef = useRef(page);
+  const visiblePageRef = useRef(pageNumber);
   // A new `page` prop reloads the document, which would interrupt scrolling.
-  const [initialPage] = useState(page);
+  const [initialPage] = useState(pageNumber);
 
   useEffect(() => {
-    if (page !== visiblePageRef.current) pdfRef.current?.setPage(page);
-  }, [page]);
+    if (pageNumber !== visiblePageRef.current) pdfRef.current?.setPage(pageNumber);
+  }, [pageNumber]);
 
   return (
     <Pdf
@@ -39,7 +44,7 @@ export function PdfPageView({ uri, page, onPageChange, onError }: PdfPageViewPro
         onPageChange(visiblePage);
       }}
       onError={onError}
-      style={[styles.pdf, { backgroundColor: colors.canvas }]}
+      style={[styles.pdf, { backgroundColor: colors.line }]}
     />
   );
 }

@@ -1,16 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import type { LibraryItem } from "@/core/records/types";
 import { MissingRecordScreen } from "@/src/components/ui/MissingRecordScreen";
-import { Screen } from "@/src/components/ui/Screen";
-import { ToastOutlet } from "@/src/components/ui/Toast";
 import { useChildRecords, useRecord } from "@/src/hooks/useRecords";
 import type { ScreenProps } from "@/src/navigation/routes";
-import { ThemeProvider } from "@/src/theme/ThemeProvider";
 
 import { Reader } from "./Reader";
+import { ReaderThemeScreen } from "./ReaderThemeScreen";
 import { UnreadableItemScreen } from "./UnreadableItemScreen";
 import { useReaderSettings } from "./useReaderSettings";
 
@@ -27,30 +23,20 @@ export function ReaderScreen({ route }: ScreenProps<"Reader">): ReactElement {
 type ThemedReaderProps = { item: LibraryItem; linkedPageNumber: number | undefined };
 
 function ThemedReader({ item, linkedPageNumber }: ThemedReaderProps): ReactElement {
-  const isFocused = useIsFocused();
   const pages = useChildRecords("textPages", item.id);
   const { settings, changeSettings } = useReaderSettings(item);
 
   return (
-    <ThemeProvider lang={item.lang} readerTheme={settings.theme}>
-      <Screen>
-        {pages && (
-          <Reader
-            item={item}
-            pages={pages}
-            linkedPageNumber={linkedPageNumber}
-            settings={settings}
-            changeSettings={changeSettings}
-          />
-        )}
-      </Screen>
-      {/* The reader stays mounted under the screens that it opens, which follow the system theme. */}
-      {isFocused && (
-        <>
-          <StatusBar style={settings.theme === "dark" ? "light" : "dark"} />
-          <ToastOutlet />
-        </>
+    <ReaderThemeScreen lang={item.lang} theme={settings.theme}>
+      {pages && (
+        <Reader
+          item={item}
+          pages={pages}
+          linkedPageNumber={linkedPageNumber}
+          settings={settings}
+          changeSettings={changeSettings}
+        />
       )}
-    </ThemeProvider>
+    </ReaderThemeScreen>
   );
 }

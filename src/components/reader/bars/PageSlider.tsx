@@ -52,7 +52,8 @@ export function PageSlider({ paging, value, onPreview }: PageSliderProps): React
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not set the iOS trait that lets VoiceOver change the value.
+        accessibilityRole="adjustable"
         aria-label="Page"
         aria-valuemin={1}
         aria-valuemax={pageCount}

@@ -27,7 +27,7 @@ export type ParagraphProps = {
 };
 
 function renderRuby(word: string, reading: string, lang: LanguageCode, color: string): ReactNode {
-  const annotationStyle = { ...(lang === "zh" && styles.pinyin), color };
+  const annotationStyle = { ...styles.annotation, ...(lang === "zh" && styles.pinyin), color };
   return createRubySegments(word, reading, lang).map(({ text, annotation }, index) =>
     annotation ? (
       <ruby key={index}>
@@ -98,6 +98,8 @@ const styles = {
     marginBlock: `0 ${PARAGRAPH_SPACING}em`,
     whiteSpace: "pre-wrap",
   },
+  // The offset clears the background of a marked or selected word.
+  annotation: { position: "relative", insetBlockStart: "-0.4em" },
   pinyin: { fontSize: "0.55em", fontFamily: "system-ui, sans-serif", paddingInline: "0.15em" },
   combined: { textCombineUpright: "all" },
   upright: { textOrientation: "upright" },

@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: PAGE_VERTICAL_PADDING,
     cursor: "auto",
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 });
