@@ -23,7 +23,6 @@ function defineIframeApi() {
       getVideoLoadedFraction: () => 1,
       setPlaybackRate: () => undefined,
       destroy: () => undefined,
-      emitError: (code) => events.onError({ target: this, data: code }),
     });
     window.youTubePlayer = this;
     setTimeout(() => events.onReady({ target: this }));

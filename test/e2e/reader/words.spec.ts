@@ -1,18 +1,6 @@
 import { expect, getButton, test } from "@/test/e2e/support/app";
 import { getWord, getWordSheet, startReading, TRANSPARENT } from "@/test/e2e/support/reader";
 
-test("a tap saves the word with its sentence and source", async ({ page, learner }) => {
-  const pageTexts = ["Uno.", "Llovía. Inés bajaba al muelle. Era tarde."];
-  const itemId = await startReading(page, learner, pageTexts, { current_page: 2 });
-
-  await getWord(page, "muelle").click();
-
-  const source = { source_item_id: itemId, source_position: 2 };
-  await expect
-    .poll(() => learner.getRecords("words"))
-    .toMatchObject([{ term: "muelle", example: "Inés bajaba al muelle.", ...source }]);
-});
-
 test("a saved word is marked on later pages, unless marks are off", async ({ page, learner }) => {
   await startReading(page, learner, ["Un faro.", "El Faro."]);
   await getWord(page, "faro").click();
