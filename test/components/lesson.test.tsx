@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { useVideoPlayer } from "expo-video";
 import { useImperativeHandle } from "react";
 import { AppState } from "react-native";

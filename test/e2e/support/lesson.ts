@@ -41,7 +41,6 @@ export function getTranscript(page) {
 export async function openLesson(page, learner, lessonOptions) {
   await createLesson(learner, lessonOptions);
   await signIn(page, learner);
-  await openTab(page, "Library");
   await getLessonCard(page, lessonOptions?.title).click();
   await expect(getCurrentCue(page)).toBeVisible();
 }

@@ -34,21 +34,22 @@ export async function seedDocument(learner, pageTexts, fields = {}) {
   return itemId;
 }
 
-export function getItemCard(page, title) {
+export function getItemCard(page, title = "Un cuento") {
   return page.getByRole("button", { name: title });
 }
 
-export async function openDocument(page, title = "Un cuento") {
+export async function openDocument(page, title) {
   await openTab(page, "Library");
   await getItemCard(page, title).click();
   await expect(getPageView(page)).toBeVisible();
 }
 
-/** Seeds a document, signs in and opens it. */
+/** Seeds a document, signs in and opens it from Home. */
 export async function startReading(page, learner, pageTexts, fields = {}) {
   const itemId = await seedDocument(learner, pageTexts, fields);
   await signIn(page, learner);
-  await openDocument(page, fields.title);
+  await getItemCard(page, fields.title).click();
+  await expect(getPageView(page)).toBeVisible();
   await expect(page.getByText("Downloading this page…")).toBeHidden();
   return itemId;
 }
