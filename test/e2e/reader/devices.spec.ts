@@ -4,13 +4,13 @@ import {
   expectPage,
   getPageView,
   getWord,
-  getWordSheet,
   loadItem,
   openDocument,
   seedDocument,
   seedPages,
   startReading,
 } from "@/test/e2e/support/reader";
+import { getWordSheet } from "@/test/e2e/support/words";
 
 async function signInAndDisconnect(page, learner) {
   // One response holds these few records, so they are all stored once Home shows.

@@ -5,11 +5,11 @@ import {
   expectPage,
   getPageView,
   getWord,
-  getWordSheet,
   loadItem,
   startReading,
   swipePage,
 } from "@/test/e2e/support/reader";
+import { getWordSheet } from "@/test/e2e/support/words";
 
 test.use({ hasTouch: true });
 

@@ -1,5 +1,6 @@
 import { expect, getButton, test } from "@/test/e2e/support/app";
-import { getWord, getWordSheet, startReading, TRANSPARENT } from "@/test/e2e/support/reader";
+import { getWord, startReading, TRANSPARENT } from "@/test/e2e/support/reader";
+import { getWordSheet } from "@/test/e2e/support/words";
 
 test("a saved word is marked on later pages, unless marks are off", async ({ page, learner }) => {
   await startReading(page, learner, ["Un faro.", "El Faro."]);

@@ -62,10 +62,6 @@ export function getWord(page, text) {
   return getPageView(page).getByText(text, { exact: true });
 }
 
-export function getWordSheet(page) {
-  return page.getByRole("dialog", { name: "Word", exact: true });
-}
-
 export async function expectPage(page, pageNumber, pageCount) {
   await expect(getVisibleText(page, `Page ${pageNumber} of ${pageCount}`)).toBeVisible();
 }

@@ -8,7 +8,7 @@ import { useProfile } from "@/src/hooks/useRecords";
 
 export function CueTranslation({ text, lang }: { text: string; lang: LanguageCode }): ReactElement {
   const { native_lang } = useProfile();
-  const { translation, errorMessage } = useSentenceTranslation(text, lang, true);
+  const { translation, errorMessage } = useSentenceTranslation(text, lang);
   useAnnouncement(translation ?? errorMessage);
 
   return (
