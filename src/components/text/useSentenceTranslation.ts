@@ -14,19 +14,15 @@ type SentenceTranslation = {
   retry: () => void;
 };
 
-/** Translates `text` into the learner's language while `isEnabled`. Results are cached. */
-export function useSentenceTranslation(
-  text: string,
-  lang: LanguageCode,
-  isEnabled = true,
-): SentenceTranslation {
+/** Translates `text` into the learner's language. Results are cached. */
+export function useSentenceTranslation(text: string, lang: LanguageCode): SentenceTranslation {
   const { api } = useServices();
   const isOnline = useIsOnline();
   const request = { text, lang, native_lang: useProfile().native_lang };
   const { data, error, refetch } = useQuery({
     queryKey: ["sentenceTranslation", request],
     queryFn: () => api.call(translateSentenceContract, request),
-    enabled: isEnabled && isOnline,
+    enabled: isOnline,
   });
 
   const retry = (): void => void refetch();
