@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { deriveId, deriveWordId } from "@/core/records/ids";
 import { recordWordReview } from "@/src/services/studyProgress";
 import { MemoryStorage } from "@/test/doubles/MemoryStorage";
@@ -52,6 +54,8 @@ export const NETWORK_STEPS = {
 
 /** Runs a schedule, then syncs every device. Returns the final state and every change that was saved. */
 export async function runSchedule({ clockSkews, steps }) {
+  // A schedule is all microtasks, so a long run would starve the test runner without this.
+  await setImmediate();
   let serverTime = Date.UTC(2027, 0, 1);
   const server = new MemorySyncServer(() => serverTime);
   const devices = clockSkews.map((skew) => ({
