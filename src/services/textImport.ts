@@ -8,7 +8,6 @@ import { createId } from "@/src/storage/ids";
 import type { LocalValue } from "@/src/storage/localValues";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
-
 /** Items pasted on this device whose pages still need word boundaries from the server. */
 export const UNTOKENIZED_ITEM_IDS: LocalValue<string[]> = {
   key: "untokenized-item-ids",
