@@ -39,5 +39,7 @@ function createProject(platform) {
 module.exports = {
   projects: ["ios", "android"].map(createProject),
   testTimeout: 30_000,
+  // One worker per platform: each compiles its own copy of React Native.
+  maxWorkers: 2,
   watchman: false,
 };

@@ -4,6 +4,7 @@ export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   cacheDir: ".cache/vitest",
   test: {
+    maxWorkers: "100%",
     projects: [
       {
         extends: true,
