@@ -7,7 +7,7 @@ const MAX_VERSE_WIDTH = 56;
 /** Text copied from a proportional font is not wrapped at an exact column. */
 const FULL_LINE_RATIO = 0.85;
 
-const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
+const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]+/g;
 const PUNCTUATION_END = /(?!-)\p{P}$/u;
 const UPPERCASE_START = /^\P{L}*\p{Lu}/u;
 const DIALOGUE_START = /^(?:[—–"“„«»‘「『]|[\p{L}\p{M} ]{1,20}[:：])/u;
@@ -17,7 +17,8 @@ const HYPHENATED_END = /\p{L}-$/u;
 
 /** Returns the width of `text` in columns, where a CJK character takes two. */
 export function measureWidth(text: string): number {
-  return text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
+  const wideCount = text.length - text.replace(WIDE_CHARACTERS, "").length;
+  return text.length + wideCount;
 }
 
 function isVerse(lines: string[], width: number): boolean {

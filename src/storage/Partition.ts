@@ -6,6 +6,15 @@ const MAX_SHARD_TEXT_LENGTH = 64_000;
 
 export type Shard = ReadonlyMap<string, StoredRecord>;
 
+const liveRecordsByShard = new WeakMap<Shard, StoredRecord[]>();
+
+function getLiveShardRecords(shard: Shard): StoredRecord[] {
+  const records =
+    liveRecordsByShard.get(shard) ?? [...shard.values()].filter((record) => !record.deleted);
+  liveRecordsByShard.set(shard, records);
+  return records;
+}
+
 function measureTextLength(shard: Shard): number {
   let length = 0;
   for (const record of shard.values()) {
@@ -35,9 +44,8 @@ export class Partition {
 
   /** Returns the same array on every call, so React can compare by identity. */
   getLiveRecords(): StoredRecord[] {
-    this.liveRecords ??= this.shards.flatMap((shard) =>
-      [...shard.values()].filter((record) => !record.deleted),
-    );
+    // `concat` is several times faster than `flatMap`, and this runs after every write.
+    this.liveRecords ??= ([] as StoredRecord[]).concat(...this.shards.map(getLiveShardRecords));
     return this.liveRecords;
   }
 

@@ -26,14 +26,15 @@ export function useReviewRound(words: Word[]): ReviewRoundState {
   const isSaving = useRef(false);
   const currentWord = words.at(answers.length);
 
-  /** Advances only after the write has succeeded, and ignores a second tap until then. */
+  /** Advances at once, and back again if the write fails. A second tap is ignored until then. */
   const saveAnswers = async (
     nextAnswers: ReviewAnswer[],
     recordChanges: (transaction: StoreTransaction) => unknown,
   ): Promise<void> => {
     if (isSaving.current) return;
     isSaving.current = true;
-    if (await write(recordChanges)) setAnswers(nextAnswers);
+    setAnswers(nextAnswers);
+    if (!(await write(recordChanges))) setAnswers(answers);
     isSaving.current = false;
   };
 

@@ -19,16 +19,22 @@ export function getSpanCss(
   const style = getSpanStyle(spans[index], colors);
   if (!style) return wordCss;
 
+  const css = {
+    ...wordCss,
+    ...style,
+    ...(style.textDecorationLine === "underline" && UNDERLINE_CSS),
+  };
+  if (!style.backgroundColor) return css;
+
   // A background is rounded only where it ends, so that a phrase has one continuous mark.
   const [startRadius, endRadius] = [spans[index - 1], spans[index + 1]].map((neighbor) =>
     neighbor && getSpanStyle(neighbor, colors)?.backgroundColor === style.backgroundColor
       ? 0
       : MARK_RADIUS,
   );
+  if (startRadius === endRadius) return { ...css, borderRadius: startRadius };
   return {
-    ...wordCss,
-    ...style,
-    ...(style.textDecorationLine === "underline" && UNDERLINE_CSS),
+    ...css,
     borderStartStartRadius: startRadius,
     borderEndStartRadius: startRadius,
     borderStartEndRadius: endRadius,
