@@ -1,21 +1,33 @@
 import type { ReactElement } from "react";
 import type { ViewProps } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, {
+  css,
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from "react-native-reanimated";
 
 import { ANIMATION_DURATION_MS } from "@/src/theme/metrics";
+
+// Shared, because Reanimated would otherwise register new keyframes on every mount.
+const animationsByOffset: Record<string, CSSAnimationProperties> = {};
+
+function getAnimation(offsetX: number, offsetY: number): CSSAnimationProperties {
+  return (animationsByOffset[`${offsetX},${offsetY}`] ??= {
+    animationName: css.keyframes({
+      from: { opacity: 0.3, transform: [{ translateX: offsetX }, { translateY: offsetY }] },
+      to: { opacity: 1, transform: [{ translateX: 0 }, { translateY: 0 }] },
+    }),
+    animationDuration: ANIMATION_DURATION_MS,
+    animationTimingFunction: "ease-out",
+  });
+}
 
 type FadeInProps = ViewProps & { offsetX?: number; offsetY?: number };
 
 /** Fades and slides in from an offset when it mounts, unless the system asks for reduced motion. */
 export function FadeIn({ offsetX = 0, offsetY = 0, style, ...props }: FadeInProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const animation: CSSAnimationProperties = {
-    animationName: {
-      from: { opacity: 0.3, transform: [{ translateX: offsetX }, { translateY: offsetY }] },
-      to: { opacity: 1, transform: [{ translateX: 0 }, { translateY: 0 }] },
-    },
-    animationDuration: ANIMATION_DURATION_MS,
-    animationTimingFunction: "ease-out",
-  };
-  return <Animated.View {...props} style={[style, !isMotionReduced && animation]} />;
+  return (
+    <Animated.View {...props} style={[style, !isMotionReduced && getAnimation(offsetX, offsetY)]} />
+  );
 }
