@@ -1,6 +1,6 @@
 // Builds the release entries, and fails if a bundle includes a file from dev/ or test/.
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 import { build } from "esbuild";
@@ -24,9 +24,12 @@ function exportApp(): string[] {
     "--output-dir",
     EXPORT_DIRECTORY,
   ];
+  // Metro caches in TMPDIR, and a DOM component cached by another checkout has that checkout's path.
+  const cacheDirectory = path.resolve(".cache/release-export");
+  mkdirSync(cacheDirectory, { recursive: true });
   execFileSync("expo", cliArguments, {
     stdio: ["ignore", "ignore", "inherit"],
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", TMPDIR: cacheDirectory },
   });
 
   const fileNames = readdirSync(EXPORT_DIRECTORY, { recursive: true, encoding: "utf8" });
