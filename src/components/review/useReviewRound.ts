@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import type { Word } from "@/core/records/types";
 import { getReviewState } from "@/core/scheduling/leitner";
@@ -6,7 +6,6 @@ import { useSession } from "@/src/hooks/useSession";
 import { useWrite } from "@/src/hooks/useWrite";
 import { playAnswerHaptic } from "@/src/services/haptics";
 import { recordWordReview } from "@/src/services/studyProgress";
-import type { StoreTransaction } from "@/src/storage/StoreTransaction";
 
 /** `word` is as it was before the answer, which is what Undo restores. */
 export type ReviewAnswer = { word: Word; knew: boolean };
@@ -19,39 +18,31 @@ type ReviewRoundState = {
   undoLastAnswer: () => Promise<void>;
 };
 
+/** The card changes at once, and changes back if the write fails. */
 export function useReviewRound(words: Word[]): ReviewRoundState {
   const { store } = useSession();
   const write = useWrite();
   const [answers, setAnswers] = useState<ReviewAnswer[]>([]);
-  const isSaving = useRef(false);
   const currentWord = words.at(answers.length);
-
-  /** Advances at once, and back again if the write fails. A second tap is ignored until then. */
-  const saveAnswers = async (
-    nextAnswers: ReviewAnswer[],
-    recordChanges: (transaction: StoreTransaction) => unknown,
-  ): Promise<void> => {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    setAnswers(nextAnswers);
-    if (!(await write(recordChanges))) setAnswers(answers);
-    isSaving.current = false;
-  };
 
   const submitAnswer = async (knew: boolean): Promise<void> => {
     if (!currentWord) return;
     playAnswerHaptic(knew);
-    await saveAnswers([...answers, { word: currentWord, knew }], (transaction) =>
+    setAnswers([...answers, { word: currentWord, knew }]);
+    const isSaved = await write((transaction) =>
       recordWordReview(store, transaction, currentWord.id, knew),
     );
+    if (!isSaved) setAnswers((latestAnswers) => latestAnswers.slice(0, answers.length));
   };
 
   const undoLastAnswer = async (): Promise<void> => {
     const word = answers.at(-1)?.word;
     if (!word) return;
-    await saveAnswers(answers.slice(0, -1), (transaction) =>
+    setAnswers(answers.slice(0, -1));
+    const isSaved = await write((transaction) =>
       transaction.update("words", word.id, getReviewState(word)),
     );
+    if (!isSaved) setAnswers(answers);
   };
 
   return { currentWord, answers, submitAnswer, undoLastAnswer };
