@@ -6,10 +6,11 @@ test("Undo restores the word's schedule", async ({ page, learner }) => {
 
   await getAnswerButton(page, "Didn't know").click();
   await getButton(page, "Undo").click();
-  await expect(page.getByRole("heading", { name: "faro" })).toBeVisible();
-  await page.reload();
 
-  await expect(getAnswerButton(page, "Knew in 16 days")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "faro" })).toBeVisible();
+  await expect
+    .poll(() => learner.getRecords("words"))
+    .toMatchObject([{ box: 4, lapses: 0, field_times: { box: expect.any(Number) } }]);
 });
 
 test("a backlog is reviewed by keyboard in rounds of 20", async ({ page, learner }) => {

@@ -31,7 +31,7 @@ export function SpanText({
 
   const renderSpan = (span: TextSpan, index: number): ReactElement | string => {
     const style = getSpanCss(spans, index, spanColors);
-    if (!style) return span.text;
+    if (!style && !span.isWord) return span.text;
 
     const selectWord = (event: MouseEvent): void => {
       event.stopPropagation();
@@ -53,7 +53,11 @@ export function SpanText({
 
   return (
     // A touch browser would otherwise start its own text selection on a long press.
-    <Text {...textProps} selectable={trigger === "longPress" ? false : undefined}>
+    <Text
+      {...textProps}
+      style={[textProps.style, { cursor: "pointer" }]}
+      selectable={trigger === "longPress" ? false : undefined}
+    >
       {spans.map(renderSpan)}
       <PickerButton onPress={onOpenPicker} />
     </Text>

@@ -6,21 +6,22 @@ import type { Colors } from "@/src/theme/theme";
 import { getSpanStyle } from "./spanStyle";
 
 const MARK_RADIUS = 4;
-const WORD_CSS: CSSProperties = { cursor: "pointer" };
-const UNDERLINE_CSS: CSSProperties = { textDecorationThickness: 2, textUnderlineOffset: "0.25em" };
+const UNDERLINE_CSS: CSSProperties = {
+  textDecorationThickness: 2,
+  textUnderlineOffset: "0.25em",
+  textDecorationSkipInk: "none",
+};
 
-/** Returns the CSS of `spans[index]`, or undefined for plain text between words. */
+/** Returns the CSS of `spans[index]`, or undefined for plain text. */
 export function getSpanCss(
   spans: TextSpan[],
   index: number,
   colors: Colors,
 ): CSSProperties | undefined {
-  const wordCss = spans[index].isWord ? WORD_CSS : undefined;
   const style = getSpanStyle(spans[index], colors);
-  if (!style) return wordCss;
+  if (!style) return undefined;
 
   const css = {
-    ...wordCss,
     ...style,
     ...(style.textDecorationLine === "underline" && UNDERLINE_CSS),
   };

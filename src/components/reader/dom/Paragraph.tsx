@@ -97,6 +97,7 @@ const styles = {
     position: "relative",
     marginBlock: `0 ${PARAGRAPH_SPACING}em`,
     whiteSpace: "pre-wrap",
+    cursor: "pointer",
   },
   // The offset clears the background of a marked or selected word.
   annotation: { position: "relative", insetBlockStart: "-0.4em" },
