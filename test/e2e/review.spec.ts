@@ -9,8 +9,8 @@ test("Undo restores the word's schedule", async ({ page, learner }) => {
 
   await expect(page.getByRole("heading", { name: "faro" })).toBeVisible();
   await expect
-    .poll(() => learner.getRecords("words"))
-    .toMatchObject([{ box: 4, lapses: 0, field_times: { box: expect.any(Number) } }]);
+    .poll(async () => (await learner.getRecords("words")).find(({ term }) => term === "faro"))
+    .toMatchObject({ box: 4, lapses: 0, field_times: { box: expect.any(Number) } });
 });
 
 test("a backlog is reviewed by keyboard in rounds of 20", async ({ page, learner }) => {
