@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { useReadingOrder } from "@/src/components/ui/useReadingOrder";
 import { MAX_CONTENT_WIDTH } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
@@ -21,8 +22,12 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const barRef = useRef<View>(null);
+  // Before the content, so that Tab does not have to pass through a long list to reach it.
+  useReadingOrder(barRef, -1);
   return (
     <View
+      ref={barRef}
       style={[
         styles.bar,
         {

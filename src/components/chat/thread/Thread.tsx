@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { buildThread, type ThreadItem } from "@/core/chat/thread";
 import type { Conversation, Message } from "@/core/records/types";
+import { InvertedCell } from "@/src/components/ui/listCells";
 
 import { ConversationOpening } from "./ConversationOpening";
 import { FormalityMarker } from "./FormalityMarker";
@@ -42,6 +43,7 @@ export function Thread({ conversation, messages, bottomInset }: ThreadProps): Re
       inverted
       data={buildThread(messages, conversation.formality).reverse()}
       renderItem={renderItem}
+      CellRendererComponent={InvertedCell}
       ListFooterComponent={
         <ConversationOpening conversationId={conversation.id} isEmpty={messages.length === 0} />
       }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { TranscriptCue } from "@/core/records/types";
 import { usePlaybackState } from "@/src/components/lesson/usePlaybackState";
 import { Button } from "@/src/components/ui/Button";
+import { RecycledCell } from "@/src/components/ui/listCells";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 import { CueRow, type CueRowProps } from "./CueRow";
@@ -46,6 +47,7 @@ export function Transcript({
         data={cues}
         initialScrollIndex={initialIndex}
         keyExtractor={(cue) => cue.id}
+        CellRendererComponent={RecycledCell}
         contentContainerStyle={{
           paddingTop: LIST_PADDING,
           paddingHorizontal: LIST_PADDING,
