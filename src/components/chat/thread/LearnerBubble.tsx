@@ -18,7 +18,7 @@ type LearnerBubbleProps = {
 export function LearnerBubble({ turn, isEditable }: LearnerBubbleProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Bubble variant="learner" role="group" aria-label="You">
+    <Bubble variant="learner" label="You">
       {turn.text ? (
         <MessageText message={turn} field="text" color="onFill" />
       ) : (

@@ -13,7 +13,7 @@ import { Translation } from "./Translation";
 export function PartnerTurn({ message }: { message: Message }): ReactElement {
   const [isTranslated, setIsTranslated] = useState(false);
   return (
-    <Bubble variant="partner" role="group" aria-label="Partner" style={styles.turn}>
+    <Bubble variant="partner" label="Partner" style={styles.turn}>
       <MessageText message={message} field="text" />
       {isTranslated && (
         <>

@@ -18,7 +18,7 @@ export function TurnFeedback({ turn }: { turn: Message }): ReactElement {
   const hasCorrection = verdict === "corrected" || verdict === "native_language";
 
   return (
-    <Bubble variant="feedback" role="group" aria-label="Feedback">
+    <Bubble variant="feedback" label="Feedback">
       {verdict === "correct" && <StatusLabel icon="check-circle" label="Correct" color="good" />}
       {verdict === "unchecked" && <StatusLabel icon="question-circle" label="Not checked" />}
       {verdict === "native_language" && (
