@@ -2,6 +2,7 @@ import type { LanguageCode } from "@/core/languages";
 import type { Word } from "@/core/records/types";
 import { toSearchKey } from "@/core/text/searchKey";
 
+import { foldSpellingVariants } from "./spellingVariants";
 import { cleanTerm } from "./terms";
 
 export type WordFilter = { box: number | null; lang: LanguageCode | null; isStarredOnly: boolean };
@@ -20,7 +21,7 @@ function getSearchText(word: Word): string {
   let searchText = searchTextByWord.get(word);
   if (searchText === undefined) {
     const fields = [word.term, word.translation, word.base_form ?? "", word.reading ?? ""];
-    searchText = `\n${fields.map(toUnspacedKey).join("\n")}\n`;
+    searchText = foldSpellingVariants(`\n${fields.map(toUnspacedKey).join("\n")}\n`);
     searchTextByWord.set(word, searchText);
   }
   return searchText;
@@ -40,7 +41,7 @@ export function filterWords(words: readonly Word[], filter: WordFilter): Word[] 
  * first, then those that start with `query`. The order of `words` is kept within each group.
  */
 export function searchWords(words: Word[], query: string): Word[] {
-  const key = toUnspacedKey(cleanTerm(query));
+  const key = foldSpellingVariants(toUnspacedKey(cleanTerm(query)));
   if (!key) return words;
 
   const patterns = [`\n${key}\n`, `\n${key}`, key];

@@ -22,12 +22,29 @@ test.each([
   ["كتب", "كَتَبَ"],
   ["اكل", "أكل"],
   ["पढता", "पढ़ता"],
+  ["ぱん", "パン"],
+  ["ネコ", "ねこ"],
+  ["こーひー", "ｺｰﾋｰ"],
+  ["مدرسه", "مدرسة"],
+  ["مياة", "مياه"],
 ])("%s finds %s", (query, term) => {
   expect(searchTerms([term, "otro"], query)).toEqual([term]);
 });
 
 test.each([
+  ["학교", ["ㅎ", "하", "학", "학ㄱ"]],
+  ["하나", ["한"]],
+  ["사과", ["삭", "사고"]],
+  ["달걀", ["닭", "달갸"]],
+  ["읽다", ["일", "읽ㄷ"]],
+])("%s is found while it is being composed", (term, queries) => {
+  for (const query of queries) expect(searchTerms([term, "otro"], query)).toEqual([term]);
+});
+
+test.each([
   ["かき", "かぎ"],
+  ["はん", "パン"],
+  ["하나", "한아름"],
   ["कम", "काम"],
   [".*", "gato"],
 ])("%s does not find %s", (query, term) => {
