@@ -1,32 +1,12 @@
-import { z } from "zod";
-
 import { AppError } from "@/core/errors";
 import { createId } from "@/src/storage/ids";
-import type { LocalValue } from "@/src/storage/localValues";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
 import { addTurn } from "./chat/turns";
 import { openRecordingFiles, type EncodedAudio } from "./recordingFiles";
-
-const recordingEntrySchema = z.object({
-  /** The file name, which is also the `audio_url` of the spoken turn. */
-  name: z.string(),
-  conversationId: z.string(),
-  durationMs: z.int(),
-});
-type RecordingEntry = z.infer<typeof recordingEntrySchema>;
+import { findRecordingEntry, RECORDING_INDEX } from "./recordingIndex";
 
 export type RecordingContent = EncodedAudio & { durationMs: number };
-
-const RECORDING_INDEX: LocalValue<RecordingEntry[]> = {
-  key: "recordings",
-  schema: z.array(recordingEntrySchema),
-  defaultValue: [],
-};
-
-function findEntry(store: RecordStore, name: string): RecordingEntry | undefined {
-  return store.getLocalValue(RECORDING_INDEX).find((entry) => entry.name === name);
-}
 
 /** Moves the recorder's temporary file at `uri` to permanent storage, and queues its turn. */
 export async function addSpokenTurn(
@@ -52,7 +32,7 @@ export async function readRecording(
   store: RecordStore,
   name: string,
 ): Promise<RecordingContent | undefined> {
-  const entry = findEntry(store, name);
+  const entry = findRecordingEntry(store, name);
   if (!entry) return undefined;
   return { ...(await openRecordingFiles(store.userId).read(name)), durationMs: entry.durationMs };
 }
@@ -62,7 +42,7 @@ export async function getRecordingUri(
   store: RecordStore,
   name: string,
 ): Promise<string | undefined> {
-  return findEntry(store, name) && openRecordingFiles(store.userId).getUri(name);
+  return findRecordingEntry(store, name) && openRecordingFiles(store.userId).getUri(name);
 }
 
 export async function deleteRecording(store: RecordStore, name: string): Promise<void> {

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { sortMessages } from "@/core/chat/thread";
 import type { Conversation, Message } from "@/core/records/types";
+import { findRecordingEntry } from "@/src/services/recordingIndex";
 import type { LocalValue } from "@/src/storage/localValues";
 import type { RecordStore } from "@/src/storage/RecordStore";
 import type { StoreTransaction } from "@/src/storage/StoreTransaction";
@@ -39,14 +40,21 @@ export function dequeueConversation(
   transaction.setLocalValue(QUEUED_CONVERSATION_IDS, ids);
 }
 
-/** Returns the opening of an empty conversation, else its oldest pending turn. */
+/** Only the device that recorded a spoken turn can have it transcribed. */
+function isDeliverable(store: RecordStore, { status, text, audio_url }: Message): boolean {
+  return (
+    status === "pending" && (text !== "" || findRecordingEntry(store, audio_url) !== undefined)
+  );
+}
+
+/** Returns the opening of an empty conversation, else the oldest turn that this device can deliver. */
 export function findNextJob(store: RecordStore, conversationId: string): ChatJob | undefined {
   const conversation = store.getRecord("conversations", conversationId);
   const messages = store.getChildRecords("messages", conversationId);
   if (!conversation || !messages) return undefined;
   if (messages.length === 0) return { id: conversationId, conversation };
 
-  const turn = sortMessages(messages.filter(({ status }) => status === "pending")).at(0);
+  const turn = sortMessages(messages.filter((message) => isDeliverable(store, message))).at(0);
   return turn && { id: turn.id, conversation, turn };
 }
 

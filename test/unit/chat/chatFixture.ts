@@ -7,6 +7,7 @@ import { applyChange } from "@/core/sync/applyChange";
 import { ChangeRecorder } from "@/core/sync/ChangeRecorder";
 import { ChatQueue } from "@/src/services/chat/ChatQueue";
 import { addTurn } from "@/src/services/chat/turns";
+import { RECORDING_INDEX } from "@/src/services/recordingIndex";
 import { MemoryStorage } from "@/test/doubles/MemoryStorage";
 import { openMemoryStore, TEST_USER_ID } from "@/test/doubles/memoryStore";
 
@@ -45,6 +46,9 @@ export async function createChatFixture(storage = new MemoryStorage()) {
       last_message_at: 0,
       created_at: 0,
     });
+    transaction.setLocalValue(RECORDING_INDEX, [
+      { name: "recording", conversationId: CONVERSATION_ID, durationMs: RECORDING.durationMs },
+    ]);
   });
 
   const api = {
@@ -52,7 +56,7 @@ export async function createChatFixture(storage = new MemoryStorage()) {
     stream: vi.fn(async (contract, request) => createChatResult(contract.input.parse(request))),
   };
   const syncEngine = { syncNow: vi.fn(async () => undefined) };
-  const readRecording = async (_store, name) => (name === "recording" ? RECORDING : undefined);
+  const readRecording = async () => RECORDING;
 
   return {
     storage,

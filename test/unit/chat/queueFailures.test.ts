@@ -130,11 +130,21 @@ test("a spoken turn is transcribed once, however often it is sent", async () => 
   expect(getRequests()[1].turn).toMatchObject({ text: "transcript", is_spoken: true });
 });
 
-test("a spoken turn whose recording is on another device fails", async () => {
+test("an untranscribed turn of another device stays pending", async () => {
   const { sendTurn, getMessage } = await createStartedFixture();
 
   const turnId = await sendTurn("", "unknown-recording");
   await vi.runAllTimersAsync();
 
-  expect(getMessage(turnId).status).toBe("failed");
+  expect(getMessage(turnId).status).toBe("pending");
+});
+
+test("an untranscribed turn of another device does not block later turns", async () => {
+  const { sendTurn, getMessage } = await createStartedFixture();
+
+  await sendTurn("", "unknown-recording");
+  const turnId = await sendTurn("hola");
+  await vi.runAllTimersAsync();
+
+  expect(getMessage(turnId).status).toBe("sent");
 });
