@@ -51,7 +51,7 @@ export const processPdfContract = {
   output: z.object({}),
 } satisfies Contract;
 
-/** Deletes the staged parts of an import, and its item if there is one already. */
+/** Deletes the staged parts of an import and its item, which `processPdf` then cannot create. */
 export const cancelPdfImportContract = {
   name: "cancelPdfImport",
   timeoutSeconds: 60,

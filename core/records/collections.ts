@@ -55,11 +55,15 @@ export function getChildLinks(parent: CollectionName): ParentLink[] {
   return PARENT_LINKS.filter((link) => link.parent === parent);
 }
 
+export function getParentLink(child: CollectionName): ParentLink | undefined {
+  return PARENT_LINKS.find((link) => link.child === child);
+}
+
 export function getParentKey(
   collection: CollectionName,
   fields: Record<string, unknown>,
 ): RecordKey | undefined {
-  const link = PARENT_LINKS.find(({ child }) => child === collection);
+  const link = getParentLink(collection);
   const parentId = link && fields[link.foreignKey];
   return link && typeof parentId === "string"
     ? { collection: link.parent, id: parentId }
@@ -70,6 +74,6 @@ export function getForeignKeyFields(
   collection: CollectionName,
   fields: Record<string, unknown>,
 ): Record<string, unknown> {
-  const link = PARENT_LINKS.find(({ child }) => child === collection);
+  const link = getParentLink(collection);
   return link ? { [link.foreignKey]: fields[link.foreignKey] } : {};
 }

@@ -1,5 +1,5 @@
 import type { Change } from "./changes";
-import { getForeignKeyFields } from "../records/collections";
+import { getForeignKeyFields, getParentLink } from "../records/collections";
 import type { Profile, StoredRecord } from "../records/types";
 import { mergeStreaks } from "../scheduling/streak";
 
@@ -61,6 +61,16 @@ function createTombstone(record: StoredRecord, change: Change): StoredRecord {
 }
 
 /**
+ * A deletion can overtake the create of a function that is still running, so it leaves a tombstone.
+ * That of a child cannot, because it lacks the foreign key.
+ */
+function deleteMissingRecord(change: Change, userId: string): StoredRecord | undefined {
+  const isConditional = Object.keys(change.fields).length > 0;
+  if (isConditional || getParentLink(change.collection)) return undefined;
+  return createTombstone(createRecord(change, userId), change);
+}
+
+/**
  * The conflict rules, run identically by devices and the server: the latest update wins field by
  * field, a deletion wins over updates, and only a later create revives a deleted record.
  */
@@ -72,6 +82,7 @@ export function applyChange(
   // A change that predates a deletion must not affect the revived record.
   if (record && change.time < (record.field_times.deleted ?? 0)) return record;
 
+  if (!record && change.kind === "delete") return deleteMissingRecord(change, userId);
   if (!record || record.deleted) {
     return change.kind === "create" ? createRecord(change, userId, record) : record;
   }

@@ -1,5 +1,6 @@
 import type { ContractInput } from "@/core/contracts/contract";
 import type { processPdfContract } from "@/core/contracts/pdf";
+import { AppError } from "@/core/errors";
 import { getPdfFileKey } from "@/core/pdf/importRules";
 import { hasReadableText } from "@/core/pdf/prose/composePages";
 import { choosePdfTitle } from "@/core/pdf/title";
@@ -7,6 +8,7 @@ import { deriveId } from "@/core/records/ids";
 import { MAX_PAGE_LENGTH } from "@/core/records/library";
 import type { CollectionRecord, NewFields } from "@/core/records/types";
 import { truncateText } from "@/core/text/characters";
+import { loadStoredRecords } from "@/functions/sync/recordQueries";
 import { runRecordTransaction, type RecordTransaction } from "@/functions/sync/recordTransaction";
 import { createEncodedTokens } from "@/functions/text/tokenize";
 
@@ -25,7 +27,16 @@ type ItemState = Pick<
   "status" | "failure_code" | "page_count" | "file_key"
 >;
 
-function createItem(transaction: RecordTransaction, pdfImport: PdfImport, state: ItemState): void {
+/** Rejects with `not_found` after a cancellation, because a create would revive the item. */
+async function createItem(
+  transaction: RecordTransaction,
+  pdfImport: PdfImport,
+  state: ItemState,
+): Promise<void> {
+  const itemKey = { collection: "libraryItems", id: pdfImport.item_id } as const;
+  const [storedItem] = await loadStoredRecords(pdfImport.userId, [itemKey]);
+  if (storedItem?.deleted) throw new AppError("not_found");
+
   transaction.create("libraryItems", pdfImport.item_id, {
     kind: "pdf",
     title: choosePdfTitle(pdfImport.pdf.metadataTitle, pdfImport.file_name),
@@ -84,7 +95,7 @@ async function saveItem(pdfImport: PdfImport, onItemCreated: RecordsListener): P
 
   const hasRemainingPages = pdf.pageCount > BATCH_PAGE_COUNT;
   const records = await runRecordTransaction(userId, async (transaction) => {
-    createItem(transaction, pdfImport, {
+    await createItem(transaction, pdfImport, {
       status: hasRemainingPages ? "processing" : "ready",
       page_count: pdf.pageCount,
       file_key: getPdfFileKey(item_id),

@@ -84,16 +84,16 @@ function startProcessing(
   });
 }
 
+/** Either request deletes the item. That in the outbox also survives a restart while offline. */
 async function discardImport({ api, store }: Dependencies, itemId: string): Promise<void> {
-  try {
-    const { records } = await callWithRetries(
+  await Promise.allSettled([
+    store.write((transaction) => transaction.delete("libraryItems", itemId)),
+    // If this fails, the staged parts expire on the server instead.
+    callWithRetries(
       () => api.call(cancelPdfImportContract, { item_id: itemId }),
       CLEANUP_RETRY_DELAYS_MS,
-    );
-    await store.applyServerRecords(records);
-  } catch {
-    // The staged parts expire on the server instead.
-  }
+    ),
+  ]);
 }
 
 /**

@@ -3,15 +3,19 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
 
 import {
+  cancelPdfImportContract,
   expirePdfImportContract,
   MAX_PDF_BYTE_COUNT,
   processPdfContract,
   uploadPdfPartContract,
 } from "@/core/contracts/pdf";
+import { syncContract } from "@/core/contracts/sync";
 import { AppError } from "@/core/errors";
 import { getDatabase } from "@/functions/platform/firebase";
 import { importPdf } from "@/src/services/pdfImport";
+import { MemoryStorage } from "@/test/doubles/MemoryStorage";
 import { openMemoryStore } from "@/test/doubles/memoryStore";
+import { syncFully } from "@/test/doubles/MemorySyncServer";
 import {
   createLockedPdf,
   createPageTexts,
@@ -25,7 +29,7 @@ import { createLearner } from "@/test/harness/learner";
 async function createDevice() {
   const learner = await createLearner({ profile: null });
   const { api } = await learner.createSignedInClient();
-  const store = await openMemoryStore();
+  const store = await openMemoryStore(new MemoryStorage(), Date.now, learner.userId);
 
   /** Runs the app's import, and returns the item as the device first sees it. */
   async function importFile(bytes, options = {}) {
@@ -40,7 +44,7 @@ async function createDevice() {
     await importPdf({ api, store, syncEngine: { requestSync: () => {} } }, request);
     return store.getRecord("libraryItems", request.itemId);
   }
-  return { learner, api, importFile };
+  return { learner, api, store, importFile };
 }
 
 async function countServerDocuments(learner) {
@@ -129,11 +133,26 @@ describe("importing a PDF", () => {
 
     expect(await countServerDocuments(learner)).toEqual(NO_DOCUMENTS);
   });
+
+  test("leaves no item after a lost connection, even if the cancellation is lost too", async () => {
+    const { learner, api, store, importFile } = await createDevice();
+    const { call } = api;
+    api.stream = async (contract, input) => {
+      await call(contract, input);
+      api.call = () => new Promise(() => {});
+      throw new AppError("network_unavailable");
+    };
+    await expect(importFile(await createTextPdf(["Hola."]))).rejects.toThrow("network_unavailable");
+
+    await syncFully(store, (request) => call(syncContract, request));
+
+    expect(store.getRecords("libraryItems")).toEqual([]);
+    expect(await countServerDocuments(learner)).toEqual(NO_DOCUMENTS);
+  });
 });
 
 describe("processPdf", () => {
-  async function stageFile(api, bytes) {
-    const item_id = randomUUID();
+  async function stageFile(api, bytes, item_id = randomUUID()) {
     await api.call(uploadPdfPartContract, { item_id, offset: 0, base64: bytes.toString("base64") });
     return { item_id, lang: "es", file_name: "libro.pdf", byte_count: bytes.length };
   }
@@ -149,6 +168,17 @@ describe("processPdf", () => {
     const input = { ...(await stageFile(api, await createFile())), ...overrides };
 
     await expect(api.call(processPdfContract, input)).rejects.toMatchObject({ code });
+
+    expect(await countServerDocuments(learner)).toEqual(NO_DOCUMENTS);
+  });
+
+  test("creates no item for an import that was cancelled first", async () => {
+    const { learner, api } = await createDevice();
+    const item_id = randomUUID();
+    await api.call(cancelPdfImportContract, { item_id });
+    const input = await stageFile(api, await createTextPdf(["Hola."]), item_id);
+
+    await expect(api.call(processPdfContract, input)).rejects.toMatchObject({ code: "not_found" });
 
     expect(await countServerDocuments(learner)).toEqual(NO_DOCUMENTS);
   });
