@@ -60,3 +60,10 @@ export const getAccountStatusContract = {
   input: z.object({ user_id: z.string().regex(/^[A-Za-z0-9-]{1,128}$/) }),
   output: z.object({ is_deleted: z.boolean() }),
 } satisfies Contract;
+
+export const getAllowanceContract = {
+  name: "getAllowance",
+  timeoutSeconds: 45,
+  input: z.object({}),
+  output: z.object({ used_count: z.int(), limit: z.int() }),
+} satisfies Contract;

@@ -2,9 +2,11 @@ import {
   confirmEmailContract,
   deleteAccountContract,
   getAccountStatusContract,
+  getAllowanceContract,
   requestSignInCodeContract,
   signInWithCodeContract,
 } from "@/core/contracts/account";
+import { loadAllowance } from "@/functions/ai/allowance";
 import { defineCallable, definePublicCallable, type Callable } from "@/functions/platform/callable";
 
 import { authenticateDeletion, deleteAccount, isAccountDeleted } from "./accountDeletion";
@@ -47,5 +49,10 @@ export function createAccountFunctions(mailer: Mailer): Record<string, Callable>
     getAccountStatus: definePublicCallable(getAccountStatusContract, async ({ input }) => ({
       is_deleted: await isAccountDeleted(input.user_id),
     })),
+
+    getAllowance: defineCallable(getAllowanceContract, async ({ userId }) => {
+      const { usedCount, limit } = await loadAllowance(userId);
+      return { used_count: usedCount, limit };
+    }),
   };
 }

@@ -1,4 +1,4 @@
-import type { DocumentReference } from "firebase-admin/firestore";
+import type { DocumentReference, DocumentSnapshot } from "firebase-admin/firestore";
 
 import { entitlementSchema, type PlanId } from "@/core/plans";
 import { getDatabase } from "@/functions/platform/firebase";
@@ -8,7 +8,6 @@ export function getEntitlementRef(userId: string): DocumentReference {
 }
 
 /** An absent or invalid entitlement is the free plan. */
-export async function loadPlanId(userId: string): Promise<PlanId> {
-  const snapshot = await getEntitlementRef(userId).get();
-  return entitlementSchema.safeParse(snapshot.data()).data?.plan ?? "free";
+export function parsePlanId(entitlement: DocumentSnapshot): PlanId {
+  return entitlementSchema.safeParse(entitlement.data()).data?.plan ?? "free";
 }

@@ -6,7 +6,8 @@ import { Timestamp, type DocumentReference } from "firebase-admin/firestore";
 
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@/core/account/credentials";
 import { AppError } from "@/core/errors";
-import { getDatabase, isWriteConflict } from "@/functions/platform/firebase";
+import { getDatabase } from "@/functions/platform/firebase";
+import { isWriteConflict } from "@/functions/platform/writeConflicts";
 
 import { hashDocumentId } from "./documentIds";
 

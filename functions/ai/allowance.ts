@@ -3,9 +3,10 @@ import { FieldValue, Timestamp, type DocumentReference } from "firebase-admin/fi
 
 import { AppError, getErrorCode, type ErrorCode } from "@/core/errors";
 import { DAILY_AI_CALL_LIMITS } from "@/core/plans";
-import { loadPlanId } from "@/functions/account/entitlements";
+import { getEntitlementRef, parsePlanId } from "@/functions/account/entitlements";
 import { getDatabase } from "@/functions/platform/firebase";
 import { logError } from "@/functions/platform/logging";
+import { retryWriteConflicts } from "@/functions/platform/writeConflicts";
 
 /** Expiry also removes a count that is written while its account is being deleted. */
 const USAGE_TTL_MS = millisecondsInDay;
@@ -18,7 +19,14 @@ const REFUNDED_ERROR_CODES: ErrorCode[] = [
   "setting_missing",
 ];
 
-type Allowance = { usageRef: DocumentReference; usedCount: number; limit: number };
+export type Allowance = {
+  userId: string;
+  usageRef: DocumentReference;
+  /** Undefined before the first call of the day. */
+  updateTime: Timestamp | undefined;
+  usedCount: number;
+  limit: number;
+};
 
 /** The server-only document that counts a learner's AI calls on the current UTC date. */
 export function getUsageRef(userId: string): DocumentReference {
@@ -29,13 +37,28 @@ export function getUsageRef(userId: string): DocumentReference {
 /** Returns today's count of AI calls, and the limit of the learner's plan. */
 export async function loadAllowance(userId: string): Promise<Allowance> {
   const usageRef = getUsageRef(userId);
-  const [usage, planId] = await Promise.all([usageRef.get(), loadPlanId(userId)]);
-  return { usageRef, usedCount: usage.get("call_count") ?? 0, limit: DAILY_AI_CALL_LIMITS[planId] };
+  const [usage, entitlement] = await getDatabase().getAll(usageRef, getEntitlementRef(userId));
+  return {
+    userId,
+    usageRef,
+    updateTime: usage.updateTime,
+    usedCount: usage.get("call_count") ?? 0,
+    limit: DAILY_AI_CALL_LIMITS[parsePlanId(entitlement)],
+  };
 }
 
-async function countCall({ usageRef }: Allowance): Promise<void> {
-  const expires_at = Timestamp.fromMillis(Date.now() + USAGE_TTL_MS);
-  await usageRef.set({ call_count: FieldValue.increment(1), expires_at }, { merge: true });
+/** Conditional on the count being unchanged, so that concurrent calls cannot exceed the limit. */
+async function countCall(allowance: Allowance): Promise<Allowance> {
+  const { usageRef, updateTime, usedCount, limit } = allowance;
+  if (usedCount >= limit) throw new AppError("allowance_exceeded", { limit });
+
+  const usage = {
+    call_count: usedCount + 1,
+    expires_at: Timestamp.fromMillis(Date.now() + USAGE_TTL_MS),
+  };
+  if (updateTime) await usageRef.update(usage, { lastUpdateTime: updateTime });
+  else await usageRef.create(usage);
+  return allowance;
 }
 
 /** An update, so that it cannot recreate the document of an account deleted during the call. */
@@ -45,24 +68,19 @@ async function refundCall({ usageRef }: Allowance): Promise<void> {
     .catch((error: unknown) => logError("Allowance refund failed", error));
 }
 
-/**
- * Runs `callModel` as one call of `allowance`, or rejects with `allowance_exceeded`. The count is
- * an atomic increment concurrent with the call, so it takes no lock and adds no latency. In
- * exchange, calls that start at the same instant can all pass the limit.
- */
+/** Runs `callModel` as one call of `allowance`, or rejects with `allowance_exceeded`. */
 export async function spendAllowance<T>(
   allowance: Allowance,
   callModel: () => Promise<T>,
 ): Promise<T> {
-  const { usedCount, limit } = allowance;
-  if (usedCount >= limit) throw new AppError("allowance_exceeded", { limit });
-
-  const [modelCall, usageWrite] = await Promise.allSettled([callModel(), countCall(allowance)]);
-  if (usageWrite.status === "rejected") throw usageWrite.reason;
-  if (modelCall.status === "fulfilled") return modelCall.value;
-
-  if (REFUNDED_ERROR_CODES.includes(getErrorCode(modelCall.reason))) await refundCall(allowance);
-  throw modelCall.reason;
+  const reloadAllowance = (): Promise<Allowance> => loadAllowance(allowance.userId);
+  const countedAllowance = await retryWriteConflicts(allowance, reloadAllowance, countCall);
+  try {
+    return await callModel();
+  } catch (error) {
+    if (REFUNDED_ERROR_CODES.includes(getErrorCode(error))) await refundCall(countedAllowance);
+    throw error;
+  }
 }
 
 /** `spendAllowance` for callers that have nothing to load concurrently with the allowance. */

@@ -14,7 +14,7 @@ import type {
 } from "@/core/contracts/contract";
 import { AppError } from "@/core/errors";
 
-import { loadAccountState } from "./accountState";
+import { loadAccountState, type AccountState } from "./accountState";
 import { logError } from "./logging";
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
@@ -26,7 +26,10 @@ type PublicCall<C extends Contract> = {
   sendChunk: (chunk: ContractChunk<C>) => void;
 };
 
-export type AuthenticatedCall<C extends Contract> = PublicCall<C> & { userId: string };
+/** `account` is the state that was read to authenticate the call. */
+type Caller = { userId: string; account: AccountState };
+
+export type AuthenticatedCall<C extends Contract> = PublicCall<C> & Caller;
 
 function parseInput<C extends Contract>(contract: C, data: unknown): ContractInput<C> {
   const parsed = contract.input.safeParse(data);
@@ -45,19 +48,22 @@ function toHttpsError(functionName: string, error: unknown): HttpsError {
   return new HttpsError("internal", "internal", { code: "internal", params: {} });
 }
 
-export async function authenticateCaller({
-  auth,
-}: CallableRequest<unknown>): Promise<{ userId: string }> {
+function getTokenAuth({ auth }: CallableRequest<unknown>): NonNullable<CallableRequest["auth"]> {
   if (!auth) throw new AppError("unauthenticated");
-  const account = await loadAccountState(auth.uid);
-  if (auth.token.auth_time < account.min_auth_time) throw new AppError("session_revoked");
-  return { userId: auth.uid };
+  return auth;
 }
 
-function createCallable<C extends Contract, Caller>(
+export async function authenticateCaller(request: CallableRequest<unknown>): Promise<Caller> {
+  const { uid, token } = getTokenAuth(request);
+  const account = await loadAccountState(uid);
+  if (token.auth_time < account.min_auth_time) throw new AppError("session_revoked");
+  return { userId: uid, account };
+}
+
+function createCallable<C extends Contract, Identity>(
   contract: C,
-  identifyCaller: (request: CallableRequest<unknown>) => Promise<Caller>,
-  handleCall: (call: PublicCall<C> & Caller) => Promise<ContractOutput<C>>,
+  identifyCaller: (request: CallableRequest<unknown>) => Promise<Identity>,
+  handleCall: (call: PublicCall<C> & Identity) => Promise<ContractOutput<C>>,
   options: CallableOptions,
 ): Callable {
   const { name, timeoutSeconds } = contract;
@@ -83,6 +89,26 @@ export function defineCallable<C extends Contract>(
   options: CallableOptions = {},
 ): Callable {
   return createCallable(contract, authenticateCaller, handleCall, options);
+}
+
+/**
+ * `defineCallable` with one round trip less: `prefetch` runs while the session is being checked.
+ * It must only read, because the session may turn out to be revoked.
+ */
+export function definePrefetchingCallable<C extends Contract, Prefetched>(
+  contract: C,
+  prefetch: (userId: string, input: ContractInput<C>) => Promise<Prefetched>,
+  handleCall: (call: AuthenticatedCall<C>, prefetched: Prefetched) => Promise<ContractOutput<C>>,
+  options: CallableOptions = {},
+): Callable {
+  const handlePublicCall = async (call: PublicCall<C>): Promise<ContractOutput<C>> => {
+    const prefetched = prefetch(getTokenAuth(call.request).uid, call.input);
+    // Awaited second, so that the error of a refused session takes precedence.
+    prefetched.catch(() => undefined);
+    const caller = await authenticateCaller(call.request);
+    return handleCall({ ...call, ...caller }, await prefetched);
+  };
+  return definePublicCallable(contract, handlePublicCall, options);
 }
 
 /** Defines a function that anyone may call. */

@@ -1,17 +1,23 @@
 import type { ContractOutput } from "@/core/contracts/contract";
-import { MAX_MESSAGE_CHARACTERS, type chatContract, type ChatTurn } from "@/core/contracts/tutor";
+import {
+  MAX_MESSAGE_CHARACTERS,
+  type chatContract,
+  type ChatInput,
+  type ChatTurn,
+} from "@/core/contracts/tutor";
 import { AppError } from "@/core/errors";
 import type { CollectionRecord } from "@/core/records/types";
 import { countCharacters } from "@/core/text/characters";
-import { loadAllowance, spendAllowance } from "@/functions/ai/allowance";
+import { loadAllowance, spendAllowance, type Allowance } from "@/functions/ai/allowance";
 import type { AuthenticatedCall } from "@/functions/platform/callable";
 import { logError } from "@/functions/platform/logging";
 
-import { isTurnChecked, loadExchange } from "./exchange";
+import { isTurnChecked, loadExchange, type Exchange } from "./exchange";
 import { markTurnSent, storeAnalysis, storeReply } from "./exchangeWrites";
 import { UNCHECKED_ANALYSIS, type Tutor } from "./Tutor";
 
 type ChatCall = AuthenticatedCall<typeof chatContract>;
+type ChatState = { exchange: Exchange; allowance: Allowance };
 type MissingParts = { needsReply: boolean; uncheckedTurn: ChatTurn | null };
 
 async function generateReply(tutor: Tutor, { userId, input, sendChunk }: ChatCall): Promise<void> {
@@ -54,20 +60,24 @@ async function generateMissingParts(
   return [];
 }
 
-/** Handles `chat`. It generates only what is not stored yet, so a call can be repeated safely. */
-export async function completeExchange(
-  tutor: Tutor,
-  call: ChatCall,
-): Promise<ContractOutput<typeof chatContract>> {
-  const { userId, input } = call;
+export async function loadChatState(userId: string, input: ChatInput): Promise<ChatState> {
   if (input.turn && countCharacters(input.turn.text) > MAX_MESSAGE_CHARACTERS) {
     throw new AppError("message_too_long");
   }
-
   const [exchange, allowance] = await Promise.all([
     loadExchange(userId, input),
     loadAllowance(userId),
   ]);
+  return { exchange, allowance };
+}
+
+/** Handles `chat`. It generates only what is not stored yet, so a call can be repeated safely. */
+export async function completeExchange(
+  tutor: Tutor,
+  call: ChatCall,
+  { exchange, allowance }: ChatState,
+): Promise<ContractOutput<typeof chatContract>> {
+  const { userId, input } = call;
   // A device that missed the response may since have synced the answered turn as pending or failed.
   if (exchange.reply && exchange.turn && exchange.turn.status !== "sent") {
     await markTurnSent(userId, exchange.turn.id);

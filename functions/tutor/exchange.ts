@@ -7,7 +7,7 @@ import { toLiveRecord } from "@/core/records/validation";
 import { loadStoredRecords } from "@/functions/sync/recordQueries";
 
 /** What is stored so far of one learner's turn and the reply to it. */
-type Exchange = {
+export type Exchange = {
   conversation: Conversation;
   turn: Message | undefined;
   reply: Message | undefined;

@@ -1,8 +1,12 @@
 import { chatContract, suggestRepliesContract, transcribeContract } from "@/core/contracts/tutor";
 import { runWithAllowance } from "@/functions/ai/allowance";
-import { defineCallable, type Callable } from "@/functions/platform/callable";
+import {
+  defineCallable,
+  definePrefetchingCallable,
+  type Callable,
+} from "@/functions/platform/callable";
 
-import { completeExchange } from "./completeExchange";
+import { completeExchange, loadChatState } from "./completeExchange";
 import { transcribeAudio } from "./transcribeAudio";
 import type { Transcriber } from "./Transcriber";
 import type { Tutor } from "./Tutor";
@@ -12,8 +16,13 @@ export function createTutorFunctions(
   transcriber: Transcriber,
 ): Record<string, Callable> {
   return {
-    // The memory is for the Japanese and Chinese dictionaries.
-    chat: defineCallable(chatContract, (call) => completeExchange(tutor, call), { memory: "1GiB" }),
+    chat: definePrefetchingCallable(
+      chatContract,
+      loadChatState,
+      (call, state) => completeExchange(tutor, call, state),
+      // The memory is for the Japanese and Chinese dictionaries.
+      { memory: "1GiB" },
+    ),
     suggestReplies: defineCallable(suggestRepliesContract, async ({ userId, input }) => ({
       suggestions: await runWithAllowance(userId, () => tutor.suggestReplies(input)),
     })),

@@ -2,13 +2,16 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, describe, expect, it, vi } from "vitest";
 
+import { getAllowanceContract } from "@/core/contracts/account";
 import { suggestRepliesContract, transcribeContract } from "@/core/contracts/tutor";
-import { AppError } from "@/core/errors";
+import { AppError, getErrorCode } from "@/core/errors";
 import { getEntitlementRef } from "@/functions/account/entitlements";
 import { getUsageRef, loadAllowance, runWithAllowance } from "@/functions/ai/allowance";
 import { CONVERSATION_CONTEXT } from "@/test/doubles/tutorFixtures";
 
+import { callAccountFunction } from "./support/accountCalls";
 import { createChatSession, createTurn } from "./support/chatSession";
+import { createCallerAuth } from "./support/inProcessCalls";
 
 vi.mock("@/functions/platform/logging");
 
@@ -42,6 +45,17 @@ describe("runWithAllowance", () => {
       params: { limit },
     });
     expect(callModel).toHaveBeenCalledOnce();
+  });
+
+  it("admits only the remaining calls out of several concurrent ones", async () => {
+    await setUsedCount(userId, 997);
+
+    const errorCodes = await Promise.all(
+      Array.from({ length: 20 }, () => runWithAllowance(userId, callModel).catch(getErrorCode)),
+    );
+
+    expect(callModel).toHaveBeenCalledTimes(3);
+    expect(errorCodes.filter((code) => code === "allowance_exceeded")).toHaveLength(17);
   });
 
   it("ignores the count of an earlier day", async () => {
@@ -78,6 +92,15 @@ describe("runWithAllowance", () => {
     });
     expect(await hasUsage()).toBe(false);
   });
+});
+
+it("getAllowance returns today's count and the plan's limit", async () => {
+  const auth = createCallerAuth(randomUUID());
+  await setUsedCount(auth.uid, 12);
+
+  const allowance = await callAccountFunction(getAllowanceContract.name, {}, { auth });
+
+  expect(allowance).toEqual({ used_count: 12, limit: 1000 });
 });
 
 describe("an exhausted allowance", () => {

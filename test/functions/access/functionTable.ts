@@ -44,6 +44,7 @@ export function createInputsByFunction({
     confirmEmail: { code },
     deleteAccount: {},
     getAccountStatus: { user_id: userId },
+    getAllowance: {},
     sync: {
       user_id: callerId,
       entries: [{ writer_id: randomUUID(), sequence: 1, change }],
