@@ -32,6 +32,9 @@ export const syncContract = {
     records: collectionRecordsSchema,
     cursors: cursorsSchema,
     has_more: z.boolean(),
+    /** The entries that were not applied. The device keeps them, and pushes them again. */
+    rejected_sequences: z.array(z.int()).default([]),
+    /** Required by the contract of release 1.0.0. */
     rejected_count: z.int(),
   }),
 } satisfies Contract;

@@ -13,6 +13,7 @@ import {
 export const MAX_TOPIC_LENGTH = 200;
 export const MAX_STORED_TEXT_LENGTH = 4000;
 export const MAX_FIX_COUNT = 20;
+const MAX_PATTERN_COUNT = 100;
 export const MAX_FIX_LABEL_LENGTH = 200;
 export const MAX_FIX_EXPLANATION_LENGTH = 500;
 
@@ -56,6 +57,8 @@ export const messageFieldsSchema = z.strictObject({
   correction: createOptionalTextSchema(MAX_STORED_TEXT_LENGTH),
   correction_tokens: encodedTokensSchema,
   fixes: z.array(fixSchema).max(MAX_FIX_COUNT).default([]),
+  /** Only the server uses it, to reverse the counts of a deleted turn. Release 1.0.0 omitted it. */
+  correct_pattern_keys: z.array(z.string().max(64)).max(MAX_PATTERN_COUNT).optional(),
   translation: createOptionalTextSchema(MAX_STORED_TEXT_LENGTH),
   status: z.enum(["pending", "sent", "failed"]),
   created_at: timestampSchema,

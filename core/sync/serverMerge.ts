@@ -9,15 +9,19 @@ const MAX_WRITER_COUNT = 200;
 export type WriterPosition = { id: string; sequence: number };
 export type OutboxEntry = { writer_id: string; sequence: number; change: Change };
 
-/** Drops the entries whose change is invalid. */
-export function parseOutboxEntries(entries: SyncRequest["entries"]): OutboxEntry[] {
-  return entries.flatMap((entry) => {
+type ParsedOutbox = { entries: OutboxEntry[]; rejectedSequences: number[] };
+
+/** Separates the valid entries from those whose change is invalid. */
+export function parseOutboxEntries(rawEntries: SyncRequest["entries"]): ParsedOutbox {
+  const outbox: ParsedOutbox = { entries: [], rejectedSequences: [] };
+  for (const entry of rawEntries) {
     try {
-      return [{ ...entry, change: parseChange(entry.change) }];
+      outbox.entries.push({ ...entry, change: parseChange(entry.change) });
     } catch {
-      return [];
+      outbox.rejectedSequences.push(entry.sequence);
     }
-  });
+  }
+  return outbox;
 }
 
 /**
@@ -25,18 +29,22 @@ export function parseOutboxEntries(entries: SyncRequest["entries"]): OutboxEntry
  * A replayed change must be skipped: capped to a later `now`, it would overwrite newer edits.
  */
 export function selectNewChanges(
-  entries: OutboxEntry[],
+  { entries, rejectedSequences }: ParsedOutbox,
   writers: WriterPosition[],
   now: number,
 ): { changes: Change[]; writers: WriterPosition[] } {
   const sequenceByWriter = new Map(writers.map(({ id, sequence }) => [id, sequence]));
+  const firstRejectedSequence = Math.min(...rejectedSequences);
   const changes: Change[] = [];
   for (const { writer_id, sequence, change } of entries) {
     if (sequence <= (sequenceByWriter.get(writer_id) ?? 0)) continue;
+    changes.push({ ...change, time: Math.min(change.time, now) });
+
+    // A position past a rejected entry would make its retry look like a replay.
+    if (sequence > firstRejectedSequence) continue;
     // Inserted anew, so that the least recently active writer is the first to be dropped.
     sequenceByWriter.delete(writer_id);
     sequenceByWriter.set(writer_id, sequence);
-    changes.push({ ...change, time: Math.min(change.time, now) });
   }
   const allWriters = Array.from(sequenceByWriter, ([id, sequence]) => ({ id, sequence }));
   return { changes, writers: allWriters.slice(-MAX_WRITER_COUNT) };

@@ -101,7 +101,7 @@ async function seedConversation(
         role: "assistant",
         created_at: turnContent.created_at + 1,
       });
-      await countPatternUses(transaction, { ...turnContent, lang, analysis });
+      await countPatternUses(transaction, { ...turnContent, id: turnId, lang, analysis });
     });
   }
 }

@@ -1,6 +1,6 @@
 import { getApps, initializeApp, type App } from "firebase-admin/app";
 import { getAuth, type Auth } from "firebase-admin/auth";
-import { getFirestore, GrpcStatus, type Firestore, type Query } from "firebase-admin/firestore";
+import { getFirestore, type Firestore, type Query } from "firebase-admin/firestore";
 
 function getDefaultApp(): App {
   return getApps().find((app) => app.name === "[DEFAULT]") ?? initializeApp();
@@ -12,16 +12,6 @@ export function getDatabase(): Firestore {
 
 export function getAdminAuth(): Auth {
   return getAuth(getDefaultApp());
-}
-
-/** Whether a conditional write failed because another write came first. */
-export function isWriteConflict(error: unknown): boolean {
-  const conflictCodes: unknown[] = [
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.ABORTED,
-  ];
-  return error instanceof Error && "code" in error && conflictCodes.includes(error.code);
 }
 
 /** Not atomic, because deleted documents and their index entries count toward a commit's 10 MiB. */

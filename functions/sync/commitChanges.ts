@@ -1,5 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
+import type { Cursors } from "@/core/contracts/sync";
 import { formatRecordKey, getParentKey } from "@/core/records/collections";
 import type { CollectionRecord, StoredRecord } from "@/core/records/types";
 import type { Change } from "@/core/sync/changes";
@@ -9,14 +8,15 @@ import {
   loadAccountState,
   type AccountState,
 } from "@/functions/platform/accountState";
-import { getDatabase, isWriteConflict } from "@/functions/platform/firebase";
+import { getDatabase } from "@/functions/platform/firebase";
+import { retryWriteConflicts } from "@/functions/platform/writeConflicts";
 
 import { getCollectionRef, loadStoredRecords } from "./recordQueries";
 
-const MAX_ATTEMPT_COUNT = 12;
-const RETRY_JITTER_MS = 25;
-
 type CommitPlan = { changes: Change[]; writers: WriterPosition[] };
+
+/** The records written, and the latest revision of each collection after the commit. */
+type CommitResult = { records: CollectionRecord[]; collectionRevisions: Cursors };
 
 /** Loads the records that `changes` affect and their parents, by formatted record key. */
 async function loadAffectedRecords(
@@ -49,7 +49,10 @@ async function commitPlan(
   userId: string,
   account: AccountState,
   { changes, writers }: CommitPlan,
-): Promise<CollectionRecord[]> {
+): Promise<CommitResult> {
+  if (changes.length === 0)
+    return { records: [], collectionRevisions: account.collection_revisions };
+
   const storedRecords = await loadAffectedRecords(userId, changes);
   const records = mergeChanges(userId, changes, storedRecords, account.revision);
 
@@ -69,7 +72,7 @@ async function commitPlan(
     batch.create(getAccountStateRef(userId), syncState);
   }
   await batch.commit();
-  return records;
+  return { records, collectionRevisions: syncState.collection_revisions };
 }
 
 /**
@@ -77,19 +80,14 @@ async function commitPlan(
  * unchanged. Every write increments the counter in that document, so locking transactions of one
  * learner would deadlock on it, whereas this fails fast and runs `createPlan` again.
  */
-export async function commitChanges(
+export function commitChanges(
   userId: string,
-  createPlan: (account: AccountState) => CommitPlan | Promise<CommitPlan>,
-): Promise<CollectionRecord[]> {
-  for (let attempt = 1; ; attempt++) {
-    const account = await loadAccountState(userId);
-    const plan = await createPlan(account);
-    if (plan.changes.length === 0) return [];
-    try {
-      return await commitPlan(userId, account, plan);
-    } catch (error) {
-      if (!isWriteConflict(error) || attempt === MAX_ATTEMPT_COUNT) throw error;
-      await sleep(Math.random() * RETRY_JITTER_MS * attempt);
-    }
-  }
+  initialAccount: AccountState,
+  createPlan: (account: AccountState) => Promise<CommitPlan>,
+): Promise<CommitResult> {
+  return retryWriteConflicts(
+    initialAccount,
+    () => loadAccountState(userId),
+    async (account) => commitPlan(userId, account, await createPlan(account)),
+  );
 }

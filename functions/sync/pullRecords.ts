@@ -2,7 +2,6 @@ import type { Cursors, SyncResponse } from "@/core/contracts/sync";
 import { COLLECTION_NAMES, type CollectionName } from "@/core/records/collections";
 import type { CollectionRecord } from "@/core/records/types";
 import { parseStoredRecord } from "@/core/records/validation";
-import { loadAccountState } from "@/functions/platform/accountState";
 
 import { getCollectionRef } from "./recordQueries";
 
@@ -15,17 +14,20 @@ const PAGE_SIZES: Partial<Record<CollectionName, number>> = {
   messages: 500,
 };
 
-type PulledPage = Omit<SyncResponse, "rejected_count">;
+type PulledPage = Pick<SyncResponse, "records" | "cursors" | "has_more">;
 
 /** Returns the next page of records after `startCursors`. Unchanged collections are not queried. */
-export async function pullRecords(userId: string, startCursors: Cursors): Promise<PulledPage> {
-  const account = await loadAccountState(userId);
+export async function pullRecords(
+  userId: string,
+  startCursors: Cursors,
+  collectionRevisions: Cursors,
+): Promise<PulledPage> {
   const cursors = { ...startCursors };
   const records: CollectionRecord[] = [];
 
   for (const collection of COLLECTION_NAMES) {
     const cursor = cursors[collection] ?? 0;
-    const latestRevision = account.collection_revisions[collection] ?? 0;
+    const latestRevision = collectionRevisions[collection] ?? 0;
     if (latestRevision <= cursor) continue;
     if (records.length >= DEFAULT_PAGE_SIZE) return { records, cursors, has_more: true };
 

@@ -1,6 +1,7 @@
 import type { CollectionName } from "@/core/records/collections";
 import type { CollectionRecord, LiveRecord } from "@/core/records/types";
 import { ChangeRecorder } from "@/core/sync/ChangeRecorder";
+import { loadAccountState } from "@/functions/platform/accountState";
 
 import { commitChanges } from "./commitChanges";
 import { deleteChildRecords } from "./deleteChildRecords";
@@ -21,7 +22,8 @@ export async function runRecordTransaction(
   userId: string,
   recordChanges: (transaction: RecordTransaction) => void | Promise<void>,
 ): Promise<CollectionRecord[]> {
-  const records = await commitChanges(userId, async (account) => {
+  const initialAccount = await loadAccountState(userId);
+  const { records } = await commitChanges(userId, initialAccount, async (account) => {
     const transaction = new RecordTransaction(userId, Date.now());
     await recordChanges(transaction);
     return { changes: transaction.changes, writers: account.writers };

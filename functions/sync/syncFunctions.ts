@@ -1,31 +1,48 @@
-import { syncContract, type SyncRequest, type SyncResponse } from "@/core/contracts/sync";
+import { syncContract, type SyncResponse } from "@/core/contracts/sync";
 import { AppError } from "@/core/errors";
 import { parseOutboxEntries, selectNewChanges } from "@/core/sync/serverMerge";
-import { defineCallable, type Callable } from "@/functions/platform/callable";
+import {
+  defineCallable,
+  type AuthenticatedCall,
+  type Callable,
+} from "@/functions/platform/callable";
+import { subtractDeletedTurns } from "@/functions/tutor/patternCounts";
 
 import { commitChanges } from "./commitChanges";
 import { deleteChildRecords } from "./deleteChildRecords";
 import { pullRecords } from "./pullRecords";
+import { RecordTransaction } from "./recordTransaction";
 
-export async function syncRecords(userId: string, request: SyncRequest): Promise<SyncResponse> {
+async function syncRecords({
+  userId,
+  account,
+  input,
+}: AuthenticatedCall<typeof syncContract>): Promise<SyncResponse> {
   // A sync that outlasts a change of account on the device carries the new account's token.
-  if (request.user_id !== userId) throw new AppError("invalid_input", { field: "user_id" });
+  if (input.user_id !== userId) throw new AppError("invalid_input", { field: "user_id" });
 
-  const entries = parseOutboxEntries(request.entries);
-  if (entries.length > 0) {
-    await commitChanges(userId, ({ writers }) => selectNewChanges(entries, writers, Date.now()));
-    // Replayed deletions are included, so that a retry completes an interrupted cascade.
-    const deletions = entries.map(({ change }) => change).filter(({ kind }) => kind === "delete");
-    await deleteChildRecords(userId, deletions);
-  }
-  const page = await pullRecords(userId, request.cursors);
-  return { ...page, rejected_count: request.entries.length - entries.length };
+  const outbox = parseOutboxEntries(input.entries);
+  const { collectionRevisions } = await commitChanges(userId, account, async ({ writers }) => {
+    const transaction = new RecordTransaction(userId, Date.now());
+    const push = selectNewChanges(outbox, writers, transaction.now);
+    await subtractDeletedTurns(transaction, push.changes);
+    return { changes: [...push.changes, ...transaction.changes], writers: push.writers };
+  });
+
+  // Replayed deletions are included, so that a retry completes an interrupted cascade.
+  const changes = outbox.entries.map(({ change }) => change);
+  await deleteChildRecords(
+    userId,
+    changes.filter(({ kind }) => kind === "delete"),
+  );
+
+  return {
+    ...(await pullRecords(userId, input.cursors, collectionRevisions)),
+    rejected_sequences: outbox.rejectedSequences,
+    rejected_count: outbox.rejectedSequences.length,
+  };
 }
 
 export function createSyncFunctions(): Record<string, Callable> {
-  return {
-    sync: defineCallable(syncContract, ({ userId, input }) => syncRecords(userId, input), {
-      memory: "512MiB",
-    }),
-  };
+  return { sync: defineCallable(syncContract, syncRecords, { memory: "512MiB" }) };
 }

@@ -15,6 +15,8 @@ export type SyncStatus = {
   lastSyncedAt: number | null;
   /** Why the last run failed; null after a success. */
   errorCode: ErrorCode | null;
+  /** The changes of the last push that the server did not apply. Every sync retries them. */
+  rejectedChangeCount: number;
 };
 
 /** Pushes the outbox and pulls new records: after a change, on request, and at an interval. */
@@ -26,10 +28,13 @@ export class SyncEngine extends Observable {
     hasReachedServer: false,
     lastSyncedAt: null,
     errorCode: null,
+    rejectedChangeCount: 0,
   };
   private activeRun: Promise<void> | undefined;
   private isRoundRequested = false;
   private failureCount = 0;
+  /** The newest unsent change at the start of the last round. */
+  private lastSeenSequence = 0;
   private scheduledRun: { timer: ReturnType<typeof setTimeout>; time: number } | undefined;
   private unsubscribeFromStore: (() => void) | undefined;
 
@@ -46,8 +51,7 @@ export class SyncEngine extends Observable {
   /** Syncs now, and then automatically until `stop`. */
   start(): void {
     this.unsubscribeFromStore = this.store.subscribe(() => {
-      const shouldPush = this.store.getUnsentChangeCount() > 0 && this.failureCount === 0;
-      if (shouldPush) this.scheduleRun(PUSH_DELAY_MS);
+      if (this.hasNewChanges() && this.failureCount === 0) this.scheduleRun(PUSH_DELAY_MS);
     });
     this.requestSync();
   }
@@ -58,7 +62,7 @@ export class SyncEngine extends Observable {
     this.cancelScheduledRun();
   }
 
-  /** Resolves once every earlier change is on the server and every newer record is on the device. */
+  /** Resolves once the server has answered every earlier change, and sent every newer record. */
   syncNow(): Promise<void> {
     this.isRoundRequested = true;
     this.activeRun ??= this.run();
@@ -77,8 +81,7 @@ export class SyncEngine extends Observable {
       while (this.isRoundRequested) await this.runRound();
       this.failureCount = 0;
       // A change made during a retry has not scheduled its own push.
-      const nextRunDelayMs =
-        this.store.getUnsentChangeCount() > 0 ? PUSH_DELAY_MS : POLL_INTERVAL_MS;
+      const nextRunDelayMs = this.hasNewChanges() ? PUSH_DELAY_MS : POLL_INTERVAL_MS;
       this.finishRun({ lastSyncedAt: Date.now(), errorCode: null }, nextRunDelayMs);
     } catch (error) {
       const retryDelayMs = Math.min(
@@ -93,11 +96,20 @@ export class SyncEngine extends Observable {
 
   private async runRound(): Promise<void> {
     const request = this.store.createSyncRequest();
-    this.isRoundRequested = request.entries.length < this.store.getUnsentChangeCount();
+    const isPartialPush = request.entries.length < this.store.getUnsentChangeCount();
+    this.lastSeenSequence = this.store.getLastUnsentSequence();
+    this.isRoundRequested = false;
+
     const response = await this.api.call(syncContract, request);
-    await this.store.applySyncResponse(request, response);
-    this.isRoundRequested ||= response.has_more;
-    this.updateStatus({ hasReachedServer: true });
+    const rejectedChangeCount = await this.store.applySyncResponse(request, response);
+    // After a push that was rejected whole, the next round would push the same entries.
+    const canPushMore = isPartialPush && rejectedChangeCount < request.entries.length;
+    this.isRoundRequested ||= canPushMore || response.has_more;
+    this.updateStatus({ hasReachedServer: true, rejectedChangeCount });
+  }
+
+  private hasNewChanges(): boolean {
+    return this.store.getLastUnsentSequence() > this.lastSeenSequence;
   }
 
   private finishRun(status: Partial<SyncStatus>, nextRunDelayMs: number): void {

@@ -55,7 +55,7 @@ export class RecordStore extends Observable {
     this.storage = storage;
     this.state = state;
     this.options = options;
-    this.lastSequence = state.outbox.at(-1)?.sequence ?? 0;
+    this.lastSequence = this.getLastUnsentSequence();
   }
 
   static async open(
@@ -109,6 +109,11 @@ export class RecordStore extends Observable {
     return this.state.outbox.length;
   }
 
+  /** The sequence of the newest unsent change, or 0 if there is none. */
+  getLastUnsentSequence(): number {
+    return this.state.outbox.at(-1)?.sequence ?? 0;
+  }
+
   /**
    * Runs `recordChanges` after all earlier writes, so reads inside it are current.
    * Rejects with `storage_write_failed`, and changes nothing, if the device cannot store it.
@@ -133,7 +138,8 @@ export class RecordStore extends Observable {
     return { user_id: this.userId, entries: selectPushEntries(outbox), cursors };
   }
 
-  applySyncResponse(request: SyncRequest, response: SyncResponse): Promise<void> {
+  /** Resolves to the number of pushed changes that the server did not apply. */
+  applySyncResponse(request: SyncRequest, response: SyncResponse): Promise<number> {
     return this.mutate((draft) => mergeSyncResponse(draft, request, response));
   }
 

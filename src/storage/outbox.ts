@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_PUSH_ENTRY_COUNT, outboxEntrySchema } from "@/core/contracts/sync";
+import { formatRecordKey } from "@/core/records/collections";
 import type { Change } from "@/core/sync/changes";
 import { parseOutboxEntries, type OutboxEntry } from "@/core/sync/serverMerge";
 
@@ -18,7 +19,7 @@ const storedEntriesSchema = z.array(outboxEntrySchema).catch([]);
 export async function readOutbox(storage: JsonStorage): Promise<Outbox> {
   const values = await storage.readPrefix(KEY_PREFIX);
   const entries = [...values.values()].flatMap((value) => storedEntriesSchema.parse(value));
-  return parseOutboxEntries(entries).sort((a, b) => a.sequence - b.sequence);
+  return parseOutboxEntries(entries).entries.sort((a, b) => a.sequence - b.sequence);
 }
 
 function isSupersededBy(earlier: Change, later: Change): boolean {
@@ -46,6 +47,26 @@ export function selectPushEntries(outbox: Outbox): OutboxEntry[] {
     jsonLength += JSON.stringify(entry).length;
   }
   return entries;
+}
+
+/**
+ * Removes the entries up to `lastPushedSequence` that the server has applied. A rejected create or
+ * deletion also keeps the later changes to its record, because they depend on it.
+ */
+export function removeAppliedEntries(
+  outbox: Outbox,
+  lastPushedSequence: number,
+  rejectedSequences: number[],
+): Outbox {
+  const blockedRecordKeys = new Set<string>();
+  return outbox.filter(({ sequence, change }) => {
+    if (sequence > lastPushedSequence) return true;
+
+    const recordKey = formatRecordKey(change);
+    const isRejected = rejectedSequences.includes(sequence);
+    if (isRejected && change.kind !== "update") blockedRecordKeys.add(recordKey);
+    return isRejected || blockedRecordKeys.has(recordKey);
+  });
 }
 
 function getEntryKey({ sequence }: OutboxEntry): string {

@@ -4,7 +4,7 @@ import type { CollectionRecord } from "@/core/records/types";
 import { applyChange } from "@/core/sync/applyChange";
 import type { Change } from "@/core/sync/changes";
 
-import type { Outbox } from "./outbox";
+import { removeAppliedEntries, type Outbox } from "./outbox";
 import type { StoreDraft } from "./StoreDraft";
 
 function groupChangesByRecord(outbox: Outbox): Map<string, Change[]> {
@@ -35,13 +35,18 @@ export async function mergeServerRecords(
   }
 }
 
+/** Resolves to the number of pushed changes that remain in the outbox. */
 export async function mergeSyncResponse(
   draft: StoreDraft,
   request: SyncRequest,
   response: SyncResponse,
-): Promise<void> {
-  const acknowledgedSequence = request.entries.at(-1)?.sequence ?? 0;
-  draft.outbox = draft.outbox.filter(({ sequence }) => sequence > acknowledgedSequence);
+): Promise<number> {
+  const lastPushedSequence = request.entries.at(-1)?.sequence ?? 0;
+  draft.outbox = removeAppliedEntries(
+    draft.outbox,
+    lastPushedSequence,
+    response.rejected_sequences,
+  );
 
   for (const collection of COLLECTION_NAMES) {
     const cursor = response.cursors[collection];
@@ -52,4 +57,5 @@ export async function mergeSyncResponse(
     }
   }
   await mergeServerRecords(draft, response.records);
+  return draft.outbox.filter(({ sequence }) => sequence <= lastPushedSequence).length;
 }

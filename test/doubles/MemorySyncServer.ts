@@ -17,8 +17,13 @@ export class MemorySyncServer {
 
   handleSync(request) {
     const { entries, cursors } = syncContract.input.parse(structuredClone(request));
-    this.pushEntries(entries);
-    return syncContract.output.parse({ ...this.pullPage(cursors), rejected_count: 0 });
+    const outbox = parseOutboxEntries(entries);
+    this.pushEntries(outbox);
+    return syncContract.output.parse({
+      ...this.pullPage(cursors),
+      rejected_sequences: outbox.rejectedSequences,
+      rejected_count: outbox.rejectedSequences.length,
+    });
   }
 
   getRecords(collection) {
@@ -27,12 +32,8 @@ export class MemorySyncServer {
       .map(([, record]) => record);
   }
 
-  pushEntries(entries) {
-    const { changes, writers } = selectNewChanges(
-      parseOutboxEntries(entries),
-      this.writers,
-      this.getTime(),
-    );
+  pushEntries(outbox) {
+    const { changes, writers } = selectNewChanges(outbox, this.writers, this.getTime());
     this.writers = writers;
     for (const { collection, record } of mergeChanges(
       TEST_USER_ID,

@@ -8,7 +8,7 @@ import { useStoreSelector } from "@/src/hooks/useRecords";
 import { useSession, useSyncStatus } from "@/src/hooks/useSession";
 import { useToast } from "@/src/hooks/useToast";
 
-import { describeSyncState } from "./describeSyncState";
+import { describeRejectedChanges, describeSyncState } from "./describeSyncState";
 
 export function SyncRow(): ReactElement {
   const { syncEngine } = useSession();
@@ -18,8 +18,14 @@ export function SyncRow(): ReactElement {
   const unsentChangeCount = useStoreSelector((store) => store.getUnsentChangeCount());
   const now = useNow();
 
-  const syncNow = (): Promise<void> =>
-    syncEngine.syncNow().then(() => showToast("Everything is up to date."), showError);
+  const showResult = (): void => {
+    const { rejectedChangeCount } = syncEngine.getStatus();
+    showToast(
+      rejectedChangeCount > 0
+        ? describeRejectedChanges(rejectedChangeCount)
+        : "Everything is up to date.",
+    );
+  };
 
   return (
     <ListRow
@@ -31,7 +37,7 @@ export function SyncRow(): ReactElement {
           variant="secondary"
           isCompact
           disabled={!isOnline}
-          onPress={syncNow}
+          onPress={() => syncEngine.syncNow().then(showResult, showError)}
         />
       }
     />

@@ -5,6 +5,10 @@ import type { SyncStatus } from "@/src/services/SyncEngine";
 
 type SyncState = SyncStatus & { isOnline: boolean; unsentChangeCount: number };
 
+export function describeRejectedChanges(changeCount: number): string {
+  return `${formatCount(changeCount, "change")} couldn't be saved to your account yet. Nothing is lost on this device, and Verbena keeps trying.`;
+}
+
 export function describeSyncState(state: SyncState, now: number): string {
   const { isOnline, isSyncing, errorCode, lastSyncedAt, unsentChangeCount } = state;
   const outboxSummary =
@@ -18,6 +22,7 @@ export function describeSyncState(state: SyncState, now: number): string {
     const shownCode = errorCode === "unauthenticated" ? "network_unavailable" : errorCode;
     return `${getErrorMessage(new AppError(shownCode))} ${outboxSummary}`;
   }
+  if (state.rejectedChangeCount > 0) return describeRejectedChanges(state.rejectedChangeCount);
   if (isSyncing || unsentChangeCount > 0 || lastSyncedAt === null) return "Syncing…";
   return `Up to date as of ${formatPastTime(lastSyncedAt, now)}`;
 }

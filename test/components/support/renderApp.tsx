@@ -51,7 +51,7 @@ export function renderSignedOutApp(path) {
 }
 
 export function renderAppWithoutProfile() {
-  const sync = () => ({ records: [], cursors: {}, has_more: false, rejected_count: 0 });
+  const sync = () => ({ records: [], cursors: {}, has_more: false, rejected_sequences: [] });
   return renderAtPath("", { auth: createAuth(createUser()), api: createApi({ sync }) });
 }
 

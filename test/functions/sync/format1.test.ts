@@ -3,10 +3,11 @@ import { beforeEach, expect, test } from "vitest";
 
 import { connectAdminSdk } from "@/dev/cli/adminSdk";
 import { getDatabase } from "@/functions/platform/firebase";
-import { syncRecords } from "@/functions/sync/syncFunctions";
 import device from "@/test/fixtures/format1/device.json";
 import documentsByPath from "@/test/fixtures/format1/server.json";
 import { PORTS } from "@/test/harness/environment";
+
+import { callSync } from "../support/inProcessCalls";
 
 const USER_ID = "format1-learner";
 
@@ -25,7 +26,7 @@ test("a new device downloads every record and tombstone", async () => {
     path.startsWith("users/"),
   );
 
-  const { records } = await syncRecords(USER_ID, { user_id: USER_ID, entries: [], cursors: {} });
+  const { records } = await callSync({ user_id: USER_ID, entries: [], cursors: {} });
 
   const entries = records.map(({ collection, record }) => [
     `users/${USER_ID}/${collection}/${record.id}`,
@@ -37,7 +38,7 @@ test("a new device downloads every record and tombstone", async () => {
 test("the stored device pushes its unsent change and downloads only that record", async () => {
   const request = { user_id: USER_ID, entries: device["outbox/1"], cursors: device.cursors };
 
-  const { records } = await syncRecords(USER_ID, request);
+  const { records } = await callSync(request);
 
   expect(records).toMatchObject([{ record: { term: "faro", box: 2, starred: true } }]);
 });

@@ -4,10 +4,12 @@ import { Firestore, Query } from "firebase-admin/firestore";
 import { afterEach, expect, test, vi } from "vitest";
 
 import { deriveProfileId } from "@/core/records/ids";
+import { getAccountStateRef } from "@/functions/platform/accountState";
 import { getCollectionRef } from "@/functions/sync/recordQueries";
-import { syncRecords } from "@/functions/sync/syncFunctions";
 import { createWord } from "@/test/fixtures/records";
 import { createLearner } from "@/test/harness/learner";
+
+import { callSync } from "../support/inProcessCalls";
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -25,7 +27,7 @@ function createWordChange(term, overrides = {}) {
 
 function pushChanges({ userId }, changes) {
   const writer_id = randomUUID();
-  return syncRecords(userId, {
+  return callSync({
     user_id: userId,
     entries: changes.map((change, index) => ({ writer_id, sequence: index + 1, change })),
     cursors: {},
@@ -41,7 +43,7 @@ test("an invalid change does not block the rest of a push", async () => {
     createWordChange("faro"),
   ]);
 
-  expect(response.rejected_count).toBe(2);
+  expect(response).toMatchObject({ rejected_sequences: [1, 2], rejected_count: 2 });
   expect(await learner.getRecords("words")).toMatchObject([{ term: "faro" }]);
 });
 
@@ -144,7 +146,7 @@ test("concurrent transactions of one learner lose no update", async () => {
   expect(await learner.getRecords("words")).toMatchObject([{ reviews: 6 }]);
 });
 
-test("a sync with nothing new reads one document after authentication, and runs no query", async () => {
+test("a sync with nothing new reads one document, and runs no query", async () => {
   const learner = await createLearner();
   const { cursors } = await pushChanges(
     learner,
@@ -153,8 +155,18 @@ test("a sync with nothing new reads one document after authentication, and runs 
   const getAll = vi.spyOn(Firestore.prototype, "getAll");
   const runQuery = vi.spyOn(Query.prototype, "get");
 
-  await syncRecords(learner.userId, { user_id: learner.userId, entries: [], cursors });
+  await callSync({ user_id: learner.userId, entries: [], cursors });
 
   expect(getAll.mock.calls.flat()).toHaveLength(1);
   expect(runQuery).not.toHaveBeenCalled();
+});
+
+test("a sync that pushes reads the account document once", async () => {
+  const learner = await createLearner();
+  const accountPath = getAccountStateRef(learner.userId).path;
+  const getAll = vi.spyOn(Firestore.prototype, "getAll");
+
+  await pushChanges(learner, [createWordChange("gato")]);
+
+  expect(getAll.mock.calls.flat().filter(({ path }) => path === accountPath)).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ const SYNCED_STATE = {
   errorCode: null,
   lastSyncedAt: NOW,
   unsentChangeCount: 0,
+  rejectedChangeCount: 0,
 };
 
 test.each([
@@ -18,6 +19,10 @@ test.each([
   [
     { errorCode: "timeout", unsentChangeCount: 2 },
     "That took too long. Try again. 2 changes are waiting to be sent.",
+  ],
+  [
+    { unsentChangeCount: 1, rejectedChangeCount: 1 },
+    "1 change couldn't be saved to your account yet. Nothing is lost on this device, and Verbena keeps trying.",
   ],
 ])("the sync state %j reads %j", (state, expectedText) => {
   expect(describeSyncState({ ...SYNCED_STATE, ...state }, NOW)).toBe(expectedText);
