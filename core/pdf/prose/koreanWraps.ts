@@ -6,7 +6,9 @@ const SYLLABLE_PAIR = /([가-힣])(?=( ?)([가-힣]))/g;
 
 /** Particles and verb endings, which never start a word. */
 const SUFFIX =
-  /^(은|는|을|를|가|의|에|에서|에게|으로|로|와|과|도|고|며|면|다|요|서|게|지|니다|습니다|니까|었다|였다|았다)(?![가-힣])/;
+  /^(은|는|을|를|가|의|에|에서|에게|으로|로|와|과|도|고|며|면|다|다고|라고|요|서|게|지|니다|습니다|니까|었다|였다|았다)(?![가-힣])/;
+
+const CLOSING_MARK_END = /[)\]”’」』]$/;
 
 /** Syllables that mostly end a word. */
 const WORD_END = /([은는을를이가의에로와과도고며면다요게한된할던]|[에해어아]서)$/;
@@ -43,7 +45,10 @@ function getLikelihoodRatio({ joined, spaced }: SpacingCounts): number {
   return (joined / 2 + 0.25) / (spaced + 0.25);
 }
 
-function isBetweenSyllables(line: Line, nextLine: Line): boolean {
+/** A particle also attaches to a closing bracket or quote. A heading differs in font size. */
+function canSplitWord(line: Line, nextLine: Line): boolean {
+  if (Math.round(line.fontSize - nextLine.fontSize) !== 0) return false;
+  if (CLOSING_MARK_END.test(line.text)) return SUFFIX.test(nextLine.text);
   return HANGUL_SYLLABLE.test(line.text.slice(-1)) && HANGUL_SYLLABLE.test(nextLine.text[0]);
 }
 
@@ -52,9 +57,9 @@ function isBetweenSyllables(line: Line, nextLine: Line): boolean {
  * tells whether a wrap splits a word, judging by how the document spaces the same syllables.
  */
 export function createKoreanSplitDetector(lines: Line[]): (line: Line, nextLine: Line) => boolean {
-  const wraps = getAdjacentPairs(lines).filter((pair) => isBetweenSyllables(...pair));
+  const wraps = getAdjacentPairs(lines).filter((pair) => canSplitWord(...pair));
   if (getMatchRatio(wraps, ([line]) => line.hasTrailingSpace) > 0.25) {
-    return (line, nextLine) => isBetweenSyllables(line, nextLine) && !line.hasTrailingSpace;
+    return (line, nextLine) => canSplitWord(line, nextLine) && !line.hasTrailingSpace;
   }
 
   const countsByContext = countSpacings(lines);
@@ -67,5 +72,5 @@ export function createKoreanSplitDetector(lines: Line[]): (line: Line, nextLine:
   };
   const splitsWords = getMatchRatio(wraps, (pair) => isLikelySplit(...pair)) > MIN_WORD_SPLIT_RATIO;
   return (line, nextLine) =>
-    splitsWords && isBetweenSyllables(line, nextLine) && isLikelySplit(line, nextLine);
+    splitsWords && canSplitWord(line, nextLine) && isLikelySplit(line, nextLine);
 }

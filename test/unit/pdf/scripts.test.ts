@@ -15,6 +15,18 @@ describe("characters and spaces", () => {
     ["keeps a space in Korean", "ko", ["나는 학생"], "나는 학생"],
     ["keeps the space at a wrap between Korean words", "ko", ["나는", "학생"], "나는 학생"],
     ["joins a wrapped Korean word", "ko", ["나는 도서", "관에 간다."], "나는 도서관에 간다."],
+    [
+      "joins a Korean quotative ending",
+      "ko",
+      ["나는 도서", "관에 가지 않는", "다고 했다."],
+      "나는 도서관에 가지 않는다고 했다.",
+    ],
+    [
+      "joins a Korean particle after a bracket",
+      "ko",
+      ["도서관(2층)", "에 간다."],
+      "도서관(2층)에 간다.",
+    ],
     ["keeps Devanagari clusters whole", "hi", [["य", "ह", " ", "कि", "ता", "ब"]], "यह किताब"],
     ["moves a vowel sign drawn before its consonant", "hi", ["यह िकताब"], "यह किताब"],
   ])("%s", async (_name, lang, lines, expected) => {
