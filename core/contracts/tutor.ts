@@ -97,7 +97,6 @@ export const transcribeContract = {
     audio_base64: z.base64().max(4_000_000),
     /** Such as `audio/mp4` or `audio/webm;codecs=opus`. */
     mime_type: z.string().max(100),
-    duration_ms: z.int().nonnegative(),
   }),
   output: z.object({ text: z.string() }),
 } satisfies Contract;

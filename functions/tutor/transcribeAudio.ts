@@ -11,8 +11,11 @@ import type { AuthenticatedCall } from "@/functions/platform/callable";
 
 import type { Transcriber } from "./Transcriber";
 
-/** Bounds a recording whose `duration_ms` is understated: 60 s at 256 kbit/s, plus headers. */
+/** 60 s at 256 kbit/s, plus headers. */
 const MAX_AUDIO_BYTES = 2_000_000;
+
+/** The app stops its recorder from a timer, which fires late on a busy device. */
+const DURATION_TOLERANCE_MS = 3000;
 
 const EXTENSIONS_BY_MEDIA_TYPE = new Map([
   ["audio/mp4", "m4a"],
@@ -32,15 +35,27 @@ function createRecordingFile(audioBase64: string, mimeType: string): File {
   return new File([bytes], `recording.${extension}`, { type: mediaType });
 }
 
+async function readDurationMs(recording: File): Promise<number> {
+  const { parseBlob } = await import("music-metadata");
+  const metadata = await parseBlob(recording, { duration: true }).catch(() => undefined);
+  if (metadata?.format.duration === undefined) throw new AppError("transcription_failed");
+  return metadata.format.duration * 1000;
+}
+
+async function validateRecording(recording: File): Promise<void> {
+  if (recording.size === 0) throw new AppError("no_speech");
+  const isTooLong =
+    recording.size > MAX_AUDIO_BYTES ||
+    (await readDurationMs(recording)) > MAX_AUDIO_DURATION_MS + DURATION_TOLERANCE_MS;
+  if (isTooLong) throw new AppError("audio_too_long");
+}
+
 export async function transcribeAudio(
   transcriber: Transcriber,
   { userId, input }: AuthenticatedCall<typeof transcribeContract>,
 ): Promise<ContractOutput<typeof transcribeContract>> {
   const recording = createRecordingFile(input.audio_base64, input.mime_type);
-  if (input.duration_ms > MAX_AUDIO_DURATION_MS || recording.size > MAX_AUDIO_BYTES) {
-    throw new AppError("audio_too_long");
-  }
-  if (recording.size === 0) throw new AppError("no_speech");
+  await validateRecording(recording);
 
   const transcript = await runWithAllowance(userId, () =>
     transcriber.transcribeRecording(recording, input.lang),

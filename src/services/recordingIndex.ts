@@ -7,7 +7,6 @@ const recordingEntrySchema = z.object({
   /** The file name, which is also the `audio_url` of the spoken turn. */
   name: z.string(),
   conversationId: z.string(),
-  durationMs: z.int(),
 });
 type RecordingEntry = z.infer<typeof recordingEntrySchema>;
 

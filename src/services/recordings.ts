@@ -6,15 +6,13 @@ import { addTurn } from "./chat/turns";
 import { openRecordingFiles, type EncodedAudio } from "./recordingFiles";
 import { findRecordingEntry, RECORDING_INDEX } from "./recordingIndex";
 
-export type RecordingContent = EncodedAudio & { durationMs: number };
-
 /** Moves the recorder's temporary file at `uri` to permanent storage, and queues its turn. */
 export async function addSpokenTurn(
   store: RecordStore,
   conversationId: string,
-  { uri, durationMs }: { uri: string; durationMs: number },
+  uri: string,
 ): Promise<void> {
-  const entry = { name: createId(), conversationId, durationMs };
+  const entry = { name: createId(), conversationId };
   try {
     await openRecordingFiles(store.userId).save(entry.name, uri);
   } catch (cause) {
@@ -31,10 +29,8 @@ export async function addSpokenTurn(
 export async function readRecording(
   store: RecordStore,
   name: string,
-): Promise<RecordingContent | undefined> {
-  const entry = findRecordingEntry(store, name);
-  if (!entry) return undefined;
-  return { ...(await openRecordingFiles(store.userId).read(name)), durationMs: entry.durationMs };
+): Promise<EncodedAudio | undefined> {
+  return findRecordingEntry(store, name) && openRecordingFiles(store.userId).read(name);
 }
 
 /** Resolves to undefined when the recording is not on this device. */

@@ -52,7 +52,6 @@ test("a recording is transcribed from its m4a file", async () => {
     lang: "es",
     audio_base64: btoa("audio"),
     mime_type: "audio/mp4",
-    duration_ms: 1000,
   });
 });
 

@@ -8,6 +8,7 @@ import { AppError, getErrorCode } from "@/core/errors";
 import { getEntitlementRef } from "@/functions/account/entitlements";
 import { getUsageRef, loadAllowance, runWithAllowance } from "@/functions/ai/allowance";
 import { CONVERSATION_CONTEXT } from "@/test/doubles/tutorFixtures";
+import { readRecordingFixture } from "@/test/fixtures/recordings";
 
 import { callAccountFunction } from "./support/accountCalls";
 import { createChatSession, createTurn } from "./support/chatSession";
@@ -104,7 +105,11 @@ it("getAllowance returns today's count and the plan's limit", async () => {
 });
 
 describe("an exhausted allowance", () => {
-  const recording = { lang: "es", audio_base64: "AAAA", mime_type: "audio/mp4", duration_ms: 900 };
+  const recording = {
+    lang: "es",
+    audio_base64: readRecordingFixture().toString("base64"),
+    mime_type: "audio/mp4",
+  };
 
   let session;
   beforeEach(async () => {

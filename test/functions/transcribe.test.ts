@@ -2,9 +2,15 @@ import { afterEach, beforeAll, beforeEach, describe, expect, it } from "vitest";
 
 import { transcribeContract } from "@/core/contracts/tutor";
 import { SPEECH_FAULTS, startSpeechServer } from "@/test/doubles/speechServer";
+import { readRecordingFixture } from "@/test/fixtures/recordings";
 import { createLearner, toReleaseContract } from "@/test/harness/learner";
 
-const AUDIO = Buffer.from([0, 1, 2, 253, 254, 255]);
+const AUDIO = readRecordingFixture();
+
+function createAudioInput(durationSeconds, extension, mime_type) {
+  const audio_base64 = readRecordingFixture(durationSeconds, extension).toString("base64");
+  return { audio_base64, mime_type };
+}
 
 let api;
 let speech;
@@ -23,7 +29,6 @@ function callTranscribe(overrides = {}) {
     lang: "es",
     audio_base64: AUDIO.toString("base64"),
     mime_type: "audio/mp4",
-    duration_ms: 60_000,
     ...overrides,
   });
 }
@@ -37,15 +42,17 @@ describe("transcribe", () => {
   });
 
   it.each([
-    ["audio/mp4", "recording.m4a"],
-    ["audio/webm;codecs=opus", "recording.webm"],
-  ])("names %s audio %s", async (mime_type, fileName) => {
-    await callTranscribe({ mime_type });
-    expect(speech.requests).toMatchObject([{ fileName }]);
+    ["audio/mp4", "m4a"],
+    ["audio/webm;codecs=opus", "webm"],
+  ])("gives %s audio the extension %s", async (mimeType, extension) => {
+    await callTranscribe(createAudioInput(1, extension, mimeType));
+    expect(speech.requests).toMatchObject([{ fileName: `recording.${extension}` }]);
   });
 
   it.each([
-    ["a duration over 60 s", { duration_ms: 60_001 }, "audio_too_long"],
+    ["70 s of m4a", createAudioInput(70, "m4a", "audio/mp4"), "audio_too_long"],
+    ["70 s of webm", createAudioInput(70, "webm", "audio/webm"), "audio_too_long"],
+    ["a file that is not audio", { audio_base64: btoa("Hola") }, "transcription_failed"],
     [
       "audio over 2 MB",
       { audio_base64: Buffer.alloc(2_000_001).toString("base64") },

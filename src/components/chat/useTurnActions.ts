@@ -21,7 +21,7 @@ export function useTurnActions(conversationId: string): TurnActions {
   const write = useWrite();
 
   return {
-    sendRecording: (recording) => addSpokenTurn(store, conversationId, recording).catch(showError),
+    sendRecording: ({ uri }) => addSpokenTurn(store, conversationId, uri).catch(showError),
     resendTurn: (turn, text) =>
       write((transaction) =>
         replaceTurn(store, transaction, turn, { id: createId(), text: text.trim() }),

@@ -5,7 +5,7 @@ import type { LanguageCode } from "@/core/languages";
 import { MAX_STORED_TEXT_LENGTH } from "@/core/records/conversation";
 import type { Message } from "@/core/records/types";
 import { truncateText } from "@/core/text/characters";
-import type { RecordingContent } from "@/src/services/recordings";
+import type { EncodedAudio } from "@/src/services/recordingFiles";
 import type { SyncEngine } from "@/src/services/SyncEngine";
 import type { RecordStore } from "@/src/storage/RecordStore";
 
@@ -16,7 +16,7 @@ export type ChatDependencies = {
   store: RecordStore;
   api: FunctionsClient;
   syncEngine: Pick<SyncEngine, "syncNow">;
-  readRecording: (store: RecordStore, name: string) => Promise<RecordingContent | undefined>;
+  readRecording: (store: RecordStore, name: string) => Promise<EncodedAudio | undefined>;
 };
 
 /** Stores the transcript, so that a retry of the turn does not upload the audio again. */
@@ -32,7 +32,6 @@ async function transcribeTurn(
     lang,
     audio_base64: recording.base64,
     mime_type: recording.mimeType,
-    duration_ms: recording.durationMs,
   });
   const text = truncateText(transcript.text, MAX_STORED_TEXT_LENGTH);
   await store.write((transaction) => transaction.update("messages", turn.id, { text }));

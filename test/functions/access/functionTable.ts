@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { readRecordingFixture } from "@/test/fixtures/recordings";
 import { SAMPLE_SITE_URL } from "@/test/harness/environment";
 
 export const LEARNER_TEXT = "mi secreto inconfesable";
@@ -8,6 +9,7 @@ export const PUBLIC_FUNCTION_NAMES = ["requestSignInCode", "signInWithCode", "ge
 
 const LANGUAGES = { lang: "es", native_lang: "en" };
 const BASE64_TEXT = Buffer.from(LEARNER_TEXT).toString("base64");
+const BASE64_AUDIO = readRecordingFixture().toString("base64");
 const VIDEO_INPUT = { lang: "es", link: `${SAMPLE_SITE_URL}/w/1` };
 const CONVERSATION_CONTEXT = {
   ...LANGUAGES,
@@ -52,7 +54,7 @@ export function createInputsByFunction({
     },
     chat: { ...CONVERSATION_CONTEXT, conversation_id: conversationId, turn },
     suggestReplies: CONVERSATION_CONTEXT,
-    transcribe: { lang: "es", audio_base64: BASE64_TEXT, mime_type: "audio/mp4", duration_ms: 900 },
+    transcribe: { lang: "es", audio_base64: BASE64_AUDIO, mime_type: "audio/mp4" },
     lookUpWord: { ...LANGUAGES, term: LEARNER_TEXT, example: LEARNER_TEXT },
     translateSentence: { ...LANGUAGES, text: LEARNER_TEXT },
     tokenizeTexts: { lang: "es", texts: [LEARNER_TEXT] },

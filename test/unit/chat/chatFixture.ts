@@ -13,7 +13,7 @@ import { openMemoryStore, TEST_USER_ID } from "@/test/doubles/memoryStore";
 
 export const CONVERSATION_ID = randomUUID();
 const PROFILE_ID = randomUUID();
-const RECORDING = { base64: "AAAA", mimeType: "audio/mp4", durationMs: 1500 };
+const RECORDING = { base64: "AAAA", mimeType: "audio/mp4" };
 
 /** Returns the result of a `chat` call that stored a reply to `request`. */
 export function createChatResult({ turn, formality }) {
@@ -47,7 +47,7 @@ export async function createChatFixture(storage = new MemoryStorage()) {
       created_at: 0,
     });
     transaction.setLocalValue(RECORDING_INDEX, [
-      { name: "recording", conversationId: CONVERSATION_ID, durationMs: RECORDING.durationMs },
+      { name: "recording", conversationId: CONVERSATION_ID },
     ]);
   });
 
