@@ -1,4 +1,6 @@
-import { SENTENCE_END, UNSPACED_CHARACTER } from "@/core/writingSystems";
+import { LINE_END_HYPHEN } from "@/core/lineWraps/hyphens";
+import { getFirstWord, type RemoveWrap } from "@/core/lineWraps/wrapRemoval";
+import { SENTENCE_END } from "@/core/writingSystems";
 
 // Wrap widths in columns. Shorter lines are verse or lists; longer ones are whole paragraphs.
 const MIN_WRAP_WIDTH = 30;
@@ -13,7 +15,6 @@ const UPPERCASE_START = /^\P{L}*\p{Lu}/u;
 const DIALOGUE_START = /^(?:[—–"“„«»‘「『]|[\p{L}\p{M} ]{1,20}[:：])/u;
 const LIST_ITEM_START = /^(?:[-*•] |\d{1,2}[.)] )/;
 const INDENTED_START = /^(?:[\t\u3000]|\s{2})/;
-const HYPHENATED_END = /\p{L}-$/u;
 
 /** Returns the width of `text` in columns, where a CJK character takes two. */
 export function measureWidth(text: string): number {
@@ -22,7 +23,7 @@ export function measureWidth(text: string): number {
 }
 
 function isVerse(lines: string[], width: number): boolean {
-  if (lines.some((line) => HYPHENATED_END.test(line))) return false;
+  if (lines.some((line) => LINE_END_HYPHEN.test(line))) return false;
 
   const areAllCapitalized = lines.every((line) => UPPERCASE_START.test(line));
   if (width > MAX_VERSE_WIDTH) return areAllCapitalized && lines.length >= 4;
@@ -37,14 +38,7 @@ function isWrapBreak(line: string, nextLine: string, width: number): boolean {
   if (LIST_ITEM_START.test(nextLine)) return false;
   if (SENTENCE_END.test(line) && DIALOGUE_START.test(nextLine)) return false;
 
-  const nextWord = UNSPACED_CHARACTER.test(nextLine[0]) ? nextLine[0] : nextLine.split(" ", 1)[0];
-  return measureWidth(`${line} ${nextWord}`) > width * FULL_LINE_RATIO;
-}
-
-/** Returns `line` with the ending that connects it to `nextLine` in flowing text. */
-function removeWrapBreak(line: string, nextLine: string): string {
-  if (HYPHENATED_END.test(line)) return /^\p{Ll}/u.test(nextLine) ? line.slice(0, -1) : line;
-  return UNSPACED_CHARACTER.test(line.slice(-1) + nextLine[0]) ? line : `${line} `;
+  return measureWidth(`${line} ${getFirstWord(nextLine)}`) > width * FULL_LINE_RATIO;
 }
 
 /** Inserts a blank line before each paragraph that only a first-line indent marks. */
@@ -59,7 +53,7 @@ export function separateIndentedParagraphs(lines: string[]): string[] {
 }
 
 /** Joins a block of non-empty lines into prose. Verse, lists and dialogue keep their line breaks. */
-export function unwrapLines(lines: string[]): string {
+export function unwrapLines(lines: string[], removeWrap: RemoveWrap): string {
   const width = lines.reduce((maximum, line) => Math.max(maximum, measureWidth(line)), 0);
   if (width > MAX_WRAP_WIDTH) return lines.join("\n\n");
 
@@ -70,7 +64,7 @@ export function unwrapLines(lines: string[]): string {
   const connectedLines = lines.map((line, index) => {
     const nextLine = lines.at(index + 1);
     if (nextLine === undefined) return line;
-    return isWrapBreak(line, nextLine, width) ? removeWrapBreak(line, nextLine) : `${line}\n`;
+    return isWrapBreak(line, nextLine, width) ? removeWrap(line, nextLine) : `${line}\n`;
   });
   return connectedLines.join("");
 }

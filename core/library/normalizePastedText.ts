@@ -1,3 +1,6 @@
+import type { LanguageCode } from "@/core/languages";
+import { createWrapRemover } from "@/core/lineWraps/wrapRemoval";
+
 import { separateIndentedParagraphs, unwrapLines } from "./hardWrap";
 
 const LINE_BREAKS = /\r\n|[\r\v\u0085\u2028]/g;
@@ -11,7 +14,7 @@ const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const SPACE_RUNS = /[ \t\u00A0]{2,}|\t/g;
 
 /** Returns clean prose, with paragraphs separated by one blank line. */
-export function normalizePastedText(pastedText: string): string {
+export function normalizePastedText(pastedText: string, lang?: LanguageCode): string {
   const lines = pastedText
     .replace(LINE_BREAKS, "\n")
     .replace(PARAGRAPH_BREAKS, "\n\n")
@@ -29,5 +32,6 @@ export function normalizePastedText(pastedText: string): string {
     .join("\n")
     .trim()
     .split(/\n{2,}/);
-  return blocks.map((block) => unwrapLines(block.split("\n"))).join("\n\n");
+  const removeWrap = createWrapRemover(trimmedLines, lang);
+  return blocks.map((block) => unwrapLines(block.split("\n"), removeWrap)).join("\n\n");
 }

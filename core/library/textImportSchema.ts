@@ -39,7 +39,4 @@ export const textImportSchema = z
         `A text can have up to ${formatNumber(MAX_TEXT_CHARACTERS)} characters. Import it in parts.`,
       ),
   })
-  .transform(({ title, text }) => ({
-    title: title || suggestTitle(text),
-    text: normalizePastedText(text),
-  }));
+  .transform(({ title, text }) => ({ title: title || suggestTitle(text), text }));

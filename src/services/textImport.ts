@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { MAX_TOKENIZE_TEXT_COUNT, tokenizeTextsContract } from "@/core/contracts/text";
 import { isUnspacedLanguage, type LanguageCode } from "@/core/languages";
+import { normalizePastedText } from "@/core/library/normalizePastedText";
 import { paginateText } from "@/core/library/paginateText";
 import { createId } from "@/src/storage/ids";
 import type { LocalValue } from "@/src/storage/localValues";
@@ -17,10 +18,10 @@ export const UNTOKENIZED_ITEM_IDS: LocalValue<string[]> = {
 
 type TextImport = { title: string; text: string; lang: LanguageCode };
 
-/** Stores normalized text as a library item with its pages, and returns the item's id. */
+/** Stores pasted text as a library item with its pages, and returns the item's id. */
 export function importText(store: RecordStore, { title, text, lang }: TextImport): Promise<string> {
   const itemId = createId();
-  const pageTexts = paginateText(text, lang);
+  const pageTexts = paginateText(normalizePastedText(text, lang), lang);
 
   return store.write((transaction) => {
     transaction.create("libraryItems", itemId, {

@@ -1,8 +1,8 @@
 import { getBoundingBox } from "./boxes";
 import { isSpace } from "./fragments";
 import type { Glyph } from "./types";
+import { getAdjacentPairs, getMatchRatio, groupConsecutive } from "../../arrays";
 import { RIGHT_TO_LEFT_LETTER } from "../../writingSystems";
-import { getAdjacentPairs, getMatchRatio, groupConsecutive } from "../arrays";
 
 const LAM_ALEF = /^ل[اأإآ]$/;
 

@@ -1,6 +1,6 @@
-import { getAdjacentPairs, getMedian, groupConsecutive } from "../arrays";
 import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
 import type { Fragment, Glyph } from "./types";
+import { getAdjacentPairs, getMedian, groupConsecutive } from "../../arrays";
 
 // In ems.
 const MAX_BASELINE_SHIFT = 0.55;

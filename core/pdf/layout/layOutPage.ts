@@ -1,4 +1,3 @@
-import { groupConsecutive } from "../arrays";
 import { boxesOverlap, getBoundingBox, mirrorBox } from "./boxes";
 import {
   getGlyphs,
@@ -21,6 +20,7 @@ import {
 import { sortInReadingOrder } from "./readingOrder";
 import { removeRuby } from "./ruby";
 import type { Box, Fragment, Glyph, GlyphPage, Line, PageLayout } from "./types";
+import { groupConsecutive } from "../../arrays";
 
 type GetPagePosition = (box: Box) => Pick<Line, "pageTop" | "pageBottom">;
 

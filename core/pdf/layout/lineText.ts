@@ -1,8 +1,8 @@
 import { joinInLogicalOrder } from "./bidi";
 import { isSpace } from "./fragments";
 import type { Glyph } from "./types";
+import { getAdjacentPairs, getMatchRatio, getQuantile } from "../../arrays";
 import { RIGHT_TO_LEFT_LETTER, UNSPACED_CHARACTER } from "../../writingSystems";
-import { getAdjacentPairs, getMatchRatio, getQuantile } from "../arrays";
 
 // In ems.
 const MIN_WORD_GAP = 0.13;

@@ -1,7 +1,7 @@
 import { getBoundingBox, rotateBox } from "./boxes";
 import type { Glyph, GlyphPage } from "./types";
+import { getAdjacentPairs, getMatchRatio, groupConsecutive } from "../../arrays";
 import { HANGUL_SYLLABLE, UNSPACED_CHARACTER } from "../../writingSystems";
-import { getAdjacentPairs, getMatchRatio, groupConsecutive } from "../arrays";
 
 /** The OCR layer of a scan is slightly skewed. */
 const MAX_SKEW_DEGREES = 10;

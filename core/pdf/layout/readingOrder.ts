@@ -1,13 +1,13 @@
 import { getBoundingBox, getHorizontalGap, splitAtGaps } from "./boxes";
 import type { Box, Fragment } from "./types";
-import { SENTENCE_END } from "../../writingSystems";
 import {
   getAdjacentPairs,
   getMatchRatio,
   getMedian,
   getQuantile,
   groupConsecutive,
-} from "../arrays";
+} from "../../arrays";
+import { SENTENCE_END } from "../../writingSystems";
 
 // In ems.
 const MAX_LINE_SPACING = 2.2;

@@ -1,11 +1,11 @@
 import { restoreDevanagariOrder } from "./devanagari";
 import { moveFootnotesLast } from "./footnotes";
-import { createHyphenResolver, LINE_END_HYPHEN } from "./hyphens";
 import { createKoreanSplitDetector } from "./koreanWraps";
 import { classifyLineBreaks } from "./paragraphs";
 import { removeRunningHeaders } from "./runningHeaders";
 import type { LanguageCode } from "../../languages";
-import { UNSPACED_CHARACTER } from "../../writingSystems";
+import { LINE_END_HYPHEN } from "../../lineWraps/hyphens";
+import { createWrapRemover } from "../../lineWraps/wrapRemoval";
 import type { Line, PageLayout } from "../layout/types";
 
 const SEPARATORS = { line: "\n", paragraph: "\n\n" };
@@ -13,29 +13,14 @@ const SEPARATORS = { line: "\n", paragraph: "\n\n" };
 /** Returns the text of `line`, ending so that the text of `nextLine` can be appended. */
 type UnwrapLine = (line: Line, nextLine: Line) => string;
 
-function isUnspacedWrap(text: string, nextText: string, lang: LanguageCode): boolean {
-  return (
-    /\S\/$/.test(text) ||
-    /^[”),]/.test(nextText) ||
-    (lang === "en" && /\S—$/.test(text)) ||
-    (lang !== "ko" && UNSPACED_CHARACTER.test(text.slice(-1) + nextText[0]))
-  );
-}
-
 function createLineUnwrapper(lines: Line[], lang: LanguageCode): UnwrapLine {
-  const resolveHyphen = createHyphenResolver(
+  const removeWrap = createWrapRemover(
     lines.map((line) => line.text),
     lang,
   );
   const splitsKoreanWord = createKoreanSplitDetector(lines);
-
-  return (line, nextLine) => {
-    const { text } = line;
-    if (LINE_END_HYPHEN.test(text)) return text.slice(0, -1) + resolveHyphen(text, nextLine.text);
-
-    const isJoined = isUnspacedWrap(text, nextLine.text, lang) || splitsKoreanWord(line, nextLine);
-    return isJoined ? text : `${text} `;
-  };
+  return (line, nextLine) =>
+    splitsKoreanWord(line, nextLine) ? line.text : removeWrap(line.text, nextLine.text);
 }
 
 function composePage(lines: Line[], unwrapLine: UnwrapLine): string {

@@ -1,5 +1,5 @@
-import { groupConsecutive } from "../arrays";
 import { getBodyFontSize } from "./bodyFontSize";
+import { groupConsecutive } from "../../arrays";
 import type { Line } from "../layout/types";
 
 const MAX_FOOTNOTE_SIZE_RATIO = 0.9;

@@ -1,5 +1,5 @@
+import { getAdjacentPairs, getMatchRatio } from "../../arrays";
 import { HANGUL_SYLLABLE } from "../../writingSystems";
-import { getAdjacentPairs, getMatchRatio } from "../arrays";
 import type { Line } from "../layout/types";
 
 const SYLLABLE_PAIR = /([가-힣])(?=( ?)([가-힣]))/g;

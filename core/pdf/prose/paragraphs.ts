@@ -1,6 +1,7 @@
-import { SENTENCE_END, UNSPACED_CHARACTER } from "../../writingSystems";
-import { getAdjacentPairs, getQuantile, groupConsecutive } from "../arrays";
-import { LINE_END_HYPHEN } from "./hyphens";
+import { getAdjacentPairs, getQuantile, groupConsecutive } from "../../arrays";
+import { LINE_END_HYPHEN } from "../../lineWraps/hyphens";
+import { getFirstWord } from "../../lineWraps/wrapRemoval";
+import { SENTENCE_END } from "../../writingSystems";
 import { getHorizontalGap } from "../layout/boxes";
 import { MIN_COLUMN_WIDTH } from "../layout/readingOrder";
 import type { Line } from "../layout/types";
@@ -59,9 +60,7 @@ function hasSameFontSize(first: Line, second: Line): boolean {
 
 /** Whether the first word of `line` would have fitted at the end of `previous`. */
 function endsEarly(previous: ColumnLine, line: Line): boolean {
-  const [firstWord] = line.text.split(" ", 1);
-  const characterCount = UNSPACED_CHARACTER.test(firstWord[0]) ? 1 : firstWord.length;
-  const wordWidth = ((line.right - line.left) / line.text.length) * characterCount;
+  const wordWidth = ((line.right - line.left) / line.text.length) * getFirstWord(line.text).length;
   return previous.rightMargin - previous.right > 1.2 * wordWidth + 1.2 * line.fontSize;
 }
 

@@ -49,6 +49,13 @@ describe("normalizePastedText", () => {
   });
 
   test.each([
+    ["en", "We spent the whole afternoon reading a well-\nknown story aloud.", "well-known"],
+    ["es", "Pasamos toda la tarde leyendo las páginas 10-\n20 del libro nuevo.", "10-20"],
+  ])("a hyphen that belongs to %s text survives a wrap", (lang, pastedText, expectedText) => {
+    expect(normalizePastedText(pastedText, lang)).toContain(expectedText);
+  });
+
+  test.each([
     ["short verse", "La luz del faro\nse duerme en el agua\ny nadie la llama"],
     [
       "capitalized verse",

@@ -1,5 +1,5 @@
-import type { LanguageCode } from "../../languages";
 import { getAdjacentPairs, getMatchRatio } from "../arrays";
+import type { LanguageCode } from "../languages";
 
 export const LINE_END_HYPHEN = /[\p{L}\p{M}\p{N}][-\u2010\u00AD]$/u;
 
@@ -49,18 +49,19 @@ function collectVocabulary(lines: string[]): Set<string> {
  */
 export function createHyphenResolver(
   lines: string[],
-  lang: LanguageCode,
+  lang: LanguageCode | undefined,
 ): (line: string, nextLine: string) => string {
-  const vocabulary = collectVocabulary(lines);
-  const isKnownWord = ({ head, tail }: Split): boolean => vocabulary.has(head + tail);
   const splits = getAdjacentPairs(lines)
     .filter(([line]) => LINE_END_HYPHEN.test(line))
     .map((pair) => getSplit(...pair));
+  // Most texts have no split, and collecting their words is slow.
+  const vocabulary = collectVocabulary(splits.length > 0 ? lines : []);
+  const isKnownWord = ({ head, tail }: Split): boolean => vocabulary.has(head + tail);
   const usesHyphenation = getMatchRatio(splits, isKnownWord) > 0.2;
 
   const isCompound = ({ head, tail }: Split): boolean =>
     vocabulary.has(`${head}-${tail}`) ||
-    COMPOUND_PATTERNS[lang]?.test(`${head}-${tail}`) ||
+    (lang && COMPOUND_PATTERNS[lang]?.test(`${head}-${tail}`)) ||
     (!usesHyphenation &&
       ((head + tail).includes("-") || (vocabulary.has(head) && vocabulary.has(tail))));
 
@@ -69,7 +70,7 @@ export function createHyphenResolver(
     // Typesetters split words only between two letters of the same case.
     const canBeSplitWord = /\p{Ll}.\n\p{Ll}|\p{Lu}{2}.\n\p{Lu}{2}/u.test(`${line}\n${nextLine}`);
     if (line.endsWith(SOFT_HYPHEN) || (canBeSplitWord && isKnownWord(split))) return "";
-    if (CONJUNCTIONS[lang]?.test(split.tail)) return "- ";
+    if (lang && CONJUNCTIONS[lang]?.test(split.tail)) return "- ";
     return !canBeSplitWord || isCompound(split) ? "-" : "";
   };
 }
