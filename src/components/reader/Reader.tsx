@@ -66,6 +66,7 @@ export function Reader({
       />
       <PageArea
         item={item}
+        pages={pages}
         pageNumber={pageNumber}
         page={page}
         selection={selection}

@@ -22,12 +22,20 @@ function getAnimation(offsetX: number, offsetY: number): CSSAnimationProperties 
   });
 }
 
-type FadeInProps = ViewProps & { offsetX?: number; offsetY?: number };
+type FadeInOffsets = { offsetX?: number; offsetY?: number };
 
-/** Fades and slides in from an offset when it mounts, unless the system asks for reduced motion. */
-export function FadeIn({ offsetX = 0, offsetY = 0, style, ...props }: FadeInProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <Animated.View {...props} style={[style, !isMotionReduced && getAnimation(offsetX, offsetY)]} />
-  );
+/** Returns the style that fades a view in, or undefined if the system asks for reduced motion. */
+export function useFadeInAnimation({
+  offsetX = 0,
+  offsetY = 0,
+}: FadeInOffsets): CSSAnimationProperties | undefined {
+  return useReducedMotion() ? undefined : getAnimation(offsetX, offsetY);
+}
+
+type FadeInProps = ViewProps & FadeInOffsets;
+
+/** Fades and slides in from an offset when it mounts. */
+export function FadeIn({ offsetX, offsetY, style, ...props }: FadeInProps): ReactElement {
+  const animation = useFadeInAnimation({ offsetX, offsetY });
+  return <Animated.View {...props} style={[style, animation]} />;
 }

@@ -27,6 +27,18 @@ test("buttons, arrow keys and swipes turn the page", async ({ page, learner }) =
   await expect.poll(() => loadItem(learner)).toMatchObject({ current_page: 3, progress: 0.3 });
 });
 
+test("the adjacent pages are not in the focus order", async ({ page, learner }) => {
+  await startReading(page, learner, createNumberedPages(5), { current_page: 3 });
+  await expect(page.getByText("Texto de la página 4.")).toBeAttached();
+
+  await getButton(page, "More").focus();
+  await page.keyboard.press("Tab");
+  await expect(getButton(getPageView(page), "Choose a word")).toBeFocused();
+  await page.keyboard.press("Tab");
+
+  await expect(page.getByRole("slider", { name: "Page" })).toBeFocused();
+});
+
 test("a short drag over a word neither turns the page nor saves it", async ({ page, learner }) => {
   await startReading(page, learner, ["Electroencefalografista.", "Fin."]);
 

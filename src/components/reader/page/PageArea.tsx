@@ -3,35 +3,39 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { supportsVerticalText } from "@/core/languages";
 import type { LibraryItem, TextPage } from "@/core/records/types";
-import type { Passage } from "@/core/words/selection";
 
 import { DomPageView } from "./DomPageView";
-import { NativePageView } from "./NativePageView";
+import { NativePageStack } from "./NativePageStack";
 import type { PageViewProps } from "./PageViewProps";
 import { PendingPageNotice } from "./PendingPageNotice";
 import { ScannedPageNotice } from "./ScannedPageNotice";
 import { SwipeArea } from "./SwipeArea";
+import { usePassageGetter } from "./usePassageGetter";
 
 type PageAreaProps = Omit<PageViewProps, "passage"> & {
   item: LibraryItem;
+  pages: readonly TextPage[];
   pageNumber: number;
   /** Undefined while the page is not on the device. */
   page: TextPage | undefined;
 };
 
-export function PageArea({ item, pageNumber, page, ...viewProps }: PageAreaProps): ReactElement {
-  const PageView = supportsVerticalText(item.lang) ? DomPageView : NativePageView;
-  const passage: Passage = {
-    id: String(pageNumber),
-    lang: item.lang,
-    text: page?.text ?? "",
-    encodedTokens: page?.tokens ?? null,
-    source: { source_item_id: item.id, source_position: pageNumber },
-  };
+export function PageArea({
+  item,
+  pages,
+  pageNumber,
+  page,
+  ...viewProps
+}: PageAreaProps): ReactElement {
+  const getPassage = usePassageGetter(item, pages);
 
   return (
     <View style={styles.area}>
-      <PageView passage={passage} {...viewProps} />
+      {supportsVerticalText(item.lang) ? (
+        <DomPageView passage={getPassage(pageNumber)} {...viewProps} />
+      ) : (
+        <NativePageStack pageNumber={pageNumber} getPassage={getPassage} {...viewProps} />
+      )}
       {/* A notice covers the empty page instead of replacing it, which keeps a WebView loaded. */}
       {!page?.text && (
         <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.notice}>

@@ -16,3 +16,6 @@ export type PageViewProps = {
   entrySide: Side | undefined;
   onSwipe: (side: Side) => void;
 };
+
+/** A native page is animated by its `PageLayer`. */
+export type NativePageViewProps = Omit<PageViewProps, "entrySide">;

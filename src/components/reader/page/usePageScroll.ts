@@ -1,17 +1,10 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from "react";
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
 import type { LayoutRectangle, ScrollView, ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { containsOffset, type TextRange } from "@/core/text/ranges";
 
-import type { PageViewProps } from "./PageViewProps";
+import type { NativePageViewProps } from "./PageViewProps";
 
 /** The space kept between a tap and the word sheet, in multiples of the font size. */
 const WORD_CLEARANCE = 2;
@@ -33,14 +26,13 @@ function estimateCenterY(paragraphs: ParagraphLayout[], range: TextRange): numbe
   return paragraph.y + (paragraph.height * centerOffset) / (paragraph.end - paragraph.start);
 }
 
-/** Starts each page at its top, and keeps the selected word or the highlight in view. */
+/** Keeps the selected word or the highlight in view. */
 export function usePageScroll({
-  passage,
   selection,
   settings,
   highlight,
   coveredHeight,
-}: PageViewProps): PageScroll {
+}: NativePageViewProps): PageScroll {
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollYRef = useRef(0);
@@ -73,11 +65,6 @@ export function usePageScroll({
       if (y > scrollYRef.current) scrollViewRef.current?.scrollTo({ y, animated });
     });
   };
-
-  useLayoutEffect(() => {
-    paragraphsRef.current.clear();
-    if (scrollYRef.current > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [passage.id]);
 
   const handleTap = useEffectEvent(revealSelectedWord);
   useEffect(() => handleTap(), [lastTap]);

@@ -1,0 +1,32 @@
+import { useDeferredValue, type PropsWithChildren, type ReactElement } from "react";
+import { Platform, StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import type { Side } from "@/core/reader/position";
+import { PAGE_ENTRY_OFFSETS } from "@/core/reader/swipe";
+import { useFadeInAnimation } from "@/src/components/ui/FadeIn";
+
+type PageLayerProps = PropsWithChildren<{ isVisible: boolean; entrySide: Side | undefined }>;
+
+/** Fills its parent. While hidden it keeps its layout, so showing it costs only a paint. */
+export function PageLayer({ isVisible, entrySide, children }: PageLayerProps): ReactElement {
+  const animation = useFadeInAnimation({ offsetX: entrySide && PAGE_ENTRY_OFFSETS[entrySide] });
+  // `inert` takes a page out of a browser's focus order. It restyles every word, so it can wait.
+  const isInert = useDeferredValue(!isVisible);
+
+  return (
+    <Animated.View
+      testID={isVisible ? "reader-page" : undefined}
+      aria-hidden={!isVisible}
+      {...(Platform.OS === "web" && { inert: isInert })}
+      style={[StyleSheet.absoluteFill, isVisible ? [styles.visible, animation] : styles.hidden]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { zIndex: 1 },
+  hidden: { opacity: 0 },
+});
