@@ -19,11 +19,15 @@ import { ReviewCard } from "./ReviewCard";
 import { ReviewSummary } from "./ReviewSummary";
 import { useReviewRound } from "./useReviewRound";
 
-type ReviewRoundProps = { words: Word[]; nextRoundSize: number; onStartNextRound: () => void };
+type ReviewRoundProps = {
+  words: Word[];
+  conversationId: string | undefined;
+  onStartNextRound: (words: Word[]) => void;
+};
 
 export function ReviewRound({
   words,
-  nextRoundSize,
+  conversationId,
   onStartNextRound,
 }: ReviewRoundProps): ReactElement {
   const navigation = useAppNavigation();
@@ -42,7 +46,7 @@ export function ReviewRound({
     return (
       <ReviewSummary
         answers={answers}
-        nextRoundSize={nextRoundSize}
+        conversationId={conversationId}
         onStartNextRound={onStartNextRound}
         onUndo={undoLastAnswer}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Word } from "@/core/records/types";
 import { BOX_COUNT } from "@/core/records/word";
 import { getIntervalDays, getNextBox } from "@/core/scheduling/leitner";
 import { formatCount, formatDaysAhead } from "@/core/text/format";
@@ -19,22 +20,25 @@ import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 import { ThemeProvider } from "@/src/theme/ThemeProvider";
 
+import { useNextRound } from "./useNextRound";
 import type { ReviewAnswer } from "./useReviewRound";
 
 type ReviewSummaryProps = {
   answers: ReviewAnswer[];
-  nextRoundSize: number;
-  onStartNextRound: () => void;
+  conversationId: string | undefined;
+  onStartNextRound: (words: Word[]) => void;
   onUndo: () => void;
 };
 
 export function ReviewSummary({
   answers,
-  nextRoundSize,
+  conversationId,
   onStartNextRound,
   onUndo,
 }: ReviewSummaryProps): ReactElement {
   const navigation = useAppNavigation();
+  const nextWords = useNextRound(conversationId).words;
+  const nextRoundSize = nextWords.length;
   const knownAnswers = answers.filter(({ knew }) => knew);
   const result = `You knew ${knownAnswers.length} of ${formatCount(answers.length, "word")}.`;
   useAnnouncement(result);
@@ -62,7 +66,10 @@ export function ReviewSummary({
       </ScrollContent>
       <Footer>
         {nextRoundSize > 0 && (
-          <Button label={`Review ${nextRoundSize} more`} onPress={onStartNextRound} />
+          <Button
+            label={`Review ${nextRoundSize} more`}
+            onPress={() => onStartNextRound(nextWords)}
+          />
         )}
         <Button
           label="Done"
