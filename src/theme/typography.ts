@@ -4,7 +4,7 @@ import { Onest_400Regular } from "@expo-google-fonts/onest/400Regular";
 import { Onest_600SemiBold } from "@expo-google-fonts/onest/600SemiBold";
 import { Onest_700Bold } from "@expo-google-fonts/onest/700Bold";
 import { Onest_800ExtraBold } from "@expo-google-fonts/onest/800ExtraBold";
-import { Platform, type TextStyle } from "react-native";
+import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 export const FONT_ASSETS = {
   Onest_400Regular,
@@ -37,7 +37,7 @@ export const FONTS = {
   serifSemibold: createFontStyle("Literata_600SemiBold", "600"),
 };
 
-export const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = StyleSheet.create({
   display: { ...FONTS.extrabold, fontSize: 30, lineHeight: 38, letterSpacing: -0.4 },
   title: { ...FONTS.bold, fontSize: 21, lineHeight: 28 },
   heading: { ...FONTS.bold, fontSize: 18, lineHeight: 24 },
@@ -47,6 +47,6 @@ export const TEXT_VARIANTS = {
   captionStrong: { ...FONTS.semibold, fontSize: 14, lineHeight: 20 },
   reading: { ...FONTS.serif, fontSize: 18, lineHeight: 28 },
   term: { ...FONTS.serifSemibold, fontSize: 26, lineHeight: 36 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

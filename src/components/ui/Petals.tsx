@@ -6,7 +6,30 @@ import { BOXES } from "@/core/scheduling/leitner";
 import type { ColorName } from "@/src/theme/theme";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
-const PETAL_PATH = "M0-8C-9-16-19-27-17-38C-15-48-5-49 0-43C5-49 15-48 17-38C19-27 9-16 0-8Z";
+type Point = [x: number, y: number];
+
+/** The upright petal: a start point, then four cubic curves of three points each. */
+// prettier-ignore
+const PETAL_POINTS: Point[] = [
+  [0, -8],
+  [-9, -16], [-19, -27], [-17, -38],
+  [-15, -48], [-5, -49], [0, -43],
+  [5, -49], [15, -48], [17, -38],
+  [19, -27], [9, -16], [0, -8],
+];
+
+function createPetalPath(angle: number): string {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const [startPoint, ...curvePoints] = PETAL_POINTS.map(
+    ([x, y]) => `${(x * cos - y * sin).toFixed(1)},${(x * sin + y * cos).toFixed(1)}`,
+  );
+  return `M${startPoint}C${curvePoints.join(" ")}Z`;
+}
+
+// Rotated ahead of time, so that all petals of one colour are one SVG element. Lists draw dozens.
+const PETAL_PATHS = BOXES.map((_box, index) =>
+  createPetalPath((2 * Math.PI * index) / BOXES.length),
+);
 
 type PetalsProps = { filledCount: number; size: number; color?: ColorName };
 
@@ -17,14 +40,8 @@ export function Petals({ filledCount, size, color = "graphic" }: PetalsProps): R
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        {BOXES.map((box) => (
-          <Path
-            key={box}
-            d={PETAL_PATH}
-            transform={`rotate(${(box - 1) * 72})`}
-            fill={box <= filledCount ? colors[color] : emptyColor}
-          />
-        ))}
+        <Path d={PETAL_PATHS.slice(0, filledCount).join("")} fill={colors[color]} />
+        <Path d={PETAL_PATHS.slice(filledCount).join("")} fill={emptyColor} />
       </Svg>
     </View>
   );

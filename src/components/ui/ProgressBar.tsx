@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useDeferredValue, type ReactElement } from "react";
+import { Platform, View, type StyleProp, type ViewStyle } from "react-native";
 import { Bar } from "react-native-progress";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -26,6 +26,8 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // The bar renders twice per change, which should not delay the content that caused the change.
+  const deferredProgress = useDeferredValue(progress);
   return (
     <View
       accessible
@@ -37,8 +39,9 @@ export function ProgressBar({
       style={style}
     >
       <Bar
-        progress={progress}
+        progress={deferredProgress}
         animated={isAnimated && !isMotionReduced}
+        useNativeDriver={Platform.OS !== "web"}
         width={null}
         borderWidth={0}
         color={isOnFill ? colors.onFill : colors.graphic}
