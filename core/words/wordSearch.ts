@@ -10,6 +10,7 @@ export const EMPTY_WORD_FILTER: WordFilter = { box: null, lang: null, isStarredO
 
 // Records are immutable, so each is folded once and not on every keystroke.
 const searchTextByWord = new WeakMap<Word, string>();
+const searchTextsByList = new WeakMap<readonly Word[], string[]>();
 
 /** Spaces and hyphens are ignored, because pinyin and compounds are typed with and without them. */
 function toUnspacedKey(text: string): string {
@@ -25,6 +26,13 @@ function getSearchText(word: Word): string {
     searchTextByWord.set(word, searchText);
   }
   return searchText;
+}
+
+/** An array scan is several times faster than one `searchTextByWord` look-up per word. */
+function getSearchTexts(words: readonly Word[]): string[] {
+  const searchTexts = searchTextsByList.get(words) ?? words.map(getSearchText);
+  searchTextsByList.set(words, searchTexts);
+  return searchTexts;
 }
 
 /** Returns the words that pass `filter`, newest first. */
@@ -46,10 +54,10 @@ export function searchWords(words: Word[], query: string): Word[] {
 
   const patterns = [`\n${key}\n`, `\n${key}`, key];
   const groups: Word[][] = patterns.map(() => []);
-  for (const word of words) {
-    const searchText = getSearchText(word);
-    if (!searchText.includes(key)) continue;
-    groups[patterns.findIndex((pattern) => searchText.includes(pattern))].push(word);
-  }
-  return groups.flat();
+  getSearchTexts(words).forEach((searchText, index) => {
+    if (!searchText.includes(key)) return;
+    groups[patterns.findIndex((pattern) => searchText.includes(pattern))].push(words[index]);
+  });
+  // `concat` is several times faster than `flat`.
+  return ([] as Word[]).concat(...groups);
 }

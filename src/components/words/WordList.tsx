@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import type { Word } from "@/core/records/types";
@@ -8,6 +8,8 @@ import { RowGroupItem } from "@/src/components/ui/RowGroup";
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { WordRow } from "./WordRow";
+
+const FIRST_SCREEN_ROW_COUNT = 9;
 
 type WordListProps = {
   words: Word[];
@@ -32,7 +34,11 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
       keyExtractor={(_word, index) => String(index)}
       renderItem={({ item, index }) => (
         <RowGroupItem index={index} rowCount={words.length}>
-          <WordRow word={item} />
+          {index < FIRST_SCREEN_ROW_COUNT ? (
+            <WordRow word={item} />
+          ) : (
+            <DeferredWordRow word={item} />
+          )}
         </RowGroupItem>
       )}
       ListEmptyComponent={
@@ -49,6 +55,11 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** Updates after the rows above it, so that a keystroke waits only for the rows in view. */
+function DeferredWordRow({ word }: { word: Word }): ReactElement {
+  return <WordRow word={useDeferredValue(word)} />;
 }
 
 const styles = StyleSheet.create({
