@@ -19,9 +19,14 @@ export const UNTOKENIZED_ITEM_IDS: LocalValue<string[]> = {
 type TextImport = { title: string; text: string; lang: LanguageCode };
 
 /** Stores pasted text as a library item with its pages, and returns the item's id. */
-export function importText(store: RecordStore, { title, text, lang }: TextImport): Promise<string> {
+export async function importText(
+  store: RecordStore,
+  { title, text, lang }: TextImport,
+): Promise<string> {
   const itemId = createId();
   const pageTexts = paginateText(normalizePastedText(text, lang), lang);
+  // Loading the empty set keeps the new pages in memory, so the reader need not read them back.
+  await store.loadChildRecords("textPages", itemId);
 
   return store.write((transaction) => {
     transaction.create("libraryItems", itemId, {
