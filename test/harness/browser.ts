@@ -1,8 +1,9 @@
 import which from "which";
 
-function findChromium() {
-  const candidates = [process.env.CHROMIUM_PATH, "chromium", "chromium-browser", "google-chrome"];
-  const executablePath = candidates
+const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findExecutable(names) {
+  const executablePath = [process.env.CHROMIUM_PATH, ...names]
     .map((name) => name && which.sync(name, { nothrow: true }))
     .find(Boolean);
   if (!executablePath)
@@ -10,8 +11,9 @@ function findChromium() {
   return executablePath;
 }
 
-export const LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
+/** The whole browser, which the microphone, the extension and the benchmark need. */
+export const FULL_BROWSER_OPTIONS = {
+  executablePath: findExecutable(CHROMIUM_NAMES),
   args: [
     "--disable-gpu",
     "--font-render-hinting=none",
@@ -23,4 +25,10 @@ export const LAUNCH_OPTIONS = {
     "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
     "--use-fake-device-for-media-stream",
   ],
+};
+
+/** The headless shell opens no browser UI for each test, which saves about a third of the time. */
+export const LAUNCH_OPTIONS = {
+  ...FULL_BROWSER_OPTIONS,
+  executablePath: findExecutable(["chromium-headless-shell", ...CHROMIUM_NAMES]),
 };

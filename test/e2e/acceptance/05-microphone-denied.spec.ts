@@ -1,5 +1,9 @@
+import { FULL_BROWSER_OPTIONS } from "@/test/harness/browser";
+
 import { expect, getButton, test } from "../support/app";
 import { getMessageInput, getPartnerTexts, openConversation } from "../support/chat";
+
+test.use({ launchOptions: FULL_BROWSER_OPTIONS });
 
 test("Acceptance 5: Microphone denied", async ({ page, context, learner }) => {
   await context.grantPermissions([]);

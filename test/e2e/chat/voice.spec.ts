@@ -1,4 +1,5 @@
 import { installBrowserSpeech } from "@/test/doubles/browserSpeech";
+import { FULL_BROWSER_OPTIONS } from "@/test/harness/browser";
 
 import { expect, getButton, test } from "../support/app";
 import {
@@ -11,7 +12,11 @@ import {
   waitForAudibleRecording,
 } from "../support/chat";
 
-test.use({ permissions: ["microphone"], profile: { tts_rate: 1.2 } });
+test.use({
+  launchOptions: FULL_BROWSER_OPTIONS,
+  permissions: ["microphone"],
+  profile: { tts_rate: 1.2 },
+});
 
 function muteMicrophone() {
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);

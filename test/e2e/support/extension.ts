@@ -1,7 +1,7 @@
 import { chromium } from "@playwright/test";
 
 import { bundleExtension } from "@/scripts/extensionBundle";
-import { LAUNCH_OPTIONS } from "@/test/harness/browser";
+import { FULL_BROWSER_OPTIONS } from "@/test/harness/browser";
 import { PORTS } from "@/test/harness/environment";
 
 import { test as base, expect, getButton } from "./app";
@@ -16,10 +16,10 @@ export const test = base.extend({
       settings: { APP_PORT: String(PORTS.app) },
     });
     const context = await chromium.launchPersistentContext("", {
-      ...LAUNCH_OPTIONS,
+      ...FULL_BROWSER_OPTIONS,
       baseURL,
       args: [
-        ...LAUNCH_OPTIONS.args,
+        ...FULL_BROWSER_OPTIONS.args,
         `--disable-extensions-except=${outputDirectory}`,
         `--load-extension=${outputDirectory}`,
       ],
