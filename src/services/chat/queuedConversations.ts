@@ -41,10 +41,12 @@ export function dequeueConversation(
 }
 
 /** Only the device that recorded a spoken turn can have it transcribed. */
-function isDeliverable(store: RecordStore, { status, text, audio_url }: Message): boolean {
-  return (
-    status === "pending" && (text !== "" || findRecordingEntry(store, audio_url) !== undefined)
-  );
+export function isAwaitingOtherDevice(store: RecordStore, turn: Message): boolean {
+  return turn.status === "pending" && !turn.text && !findRecordingEntry(store, turn.audio_url);
+}
+
+function isDeliverable(store: RecordStore, turn: Message): boolean {
+  return turn.status === "pending" && !isAwaitingOtherDevice(store, turn);
 }
 
 /** Returns the opening of an empty conversation, else the oldest turn that this device can deliver. */

@@ -83,3 +83,14 @@ test("the recap groups corrections by pattern and leads to practice", async ({ p
   const patterns = await learner.getRecords("grammarPatterns");
   await expect(page).toHaveURL(new RegExp(patterns.find(({ key }) => key === "preterite").id));
 });
+
+test("a spoken turn that waits for another device can be deleted", async ({ page, learner }) => {
+  const spokenTurn = { text: "", audio_url: "recording", status: "pending", verdict: null };
+  await openConversation(page, learner, { messages: ["¡Hola!", spokenTurn] });
+  await expect(page.getByText("Waiting for the device that recorded it")).toBeVisible();
+
+  await getButton(page, "Delete").click();
+  await getButton(page.getByLabel("Delete this message?"), "Delete").click();
+
+  await expect(page.getByText("Voice message")).toBeHidden();
+});

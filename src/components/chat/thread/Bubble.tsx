@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
+import { Button } from "@/src/components/ui/Button";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
 const TAIL_RADIUS = 6;
@@ -35,6 +36,11 @@ export function BubbleActions(props: Omit<ViewProps, "style">): ReactElement {
   return <View {...props} style={styles.actions} />;
 }
 
+/** A text button for `BubbleActions`. */
+export function BubbleButton(props: { label: string; onPress: () => void }): ReactElement {
+  return <Button {...props} variant="text" style={styles.button} />;
+}
+
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: "86%",
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
   partner: { alignSelf: "flex-start", borderBottomLeftRadius: TAIL_RADIUS },
   learner: { alignSelf: "flex-end", borderBottomRightRadius: TAIL_RADIUS },
   feedback: { alignSelf: "flex-end", borderTopRightRadius: TAIL_RADIUS, borderWidth: 1 },
+  button: { paddingHorizontal: 12 },
   actions: {
     minHeight: 44,
     flexDirection: "row",

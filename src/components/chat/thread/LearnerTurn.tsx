@@ -4,10 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { hasAnalysis } from "@/core/chat/thread";
 import type { Message } from "@/core/records/types";
 import { FadeIn } from "@/src/components/ui/FadeIn";
+import { useStoreSelector } from "@/src/hooks/useRecords";
 import type { ChatJobState } from "@/src/services/chat/ChatQueue";
+import { isAwaitingOtherDevice } from "@/src/services/chat/queuedConversations";
 
 import { useChatJobState } from "../ChatQueueProvider";
 import { LearnerBubble } from "./LearnerBubble";
+import { RemoteRecordingNotice } from "./RemoteRecordingNotice";
 import { StatusLabel } from "./StatusLabel";
 import { StreamingReply } from "./StreamingReply";
 import { TurnFailure } from "./TurnFailure";
@@ -26,7 +29,8 @@ type LearnerTurnProps = { turn: Message; isLatest: boolean; isNew: boolean };
 
 export function LearnerTurn({ turn, isLatest, isNew }: LearnerTurnProps): ReactElement {
   const jobState = useChatJobState(turn.id);
-  const progressLabel = getProgressLabel(turn, jobState);
+  const isRemoteRecording = useStoreSelector((store) => isAwaitingOtherDevice(store, turn));
+  const progressLabel = isRemoteRecording ? undefined : getProgressLabel(turn, jobState);
   const isSettled = turn.status !== "pending" && jobState?.phase !== "running";
   const hasFailure = isSettled && (turn.status === "failed" || !hasAnalysis(turn));
   // Fixed at mount, because a change of container would remount the turn.
@@ -42,6 +46,7 @@ export function LearnerTurn({ turn, isLatest, isNew }: LearnerTurnProps): ReactE
           <StatusLabel icon="clock" label={progressLabel} />
         </View>
       ) : null}
+      {isRemoteRecording && <RemoteRecordingNotice turn={turn} />}
       {hasFailure && <TurnFailure turn={turn} error={jobState?.error} />}
       {jobState?.phase === "running" && (
         <StreamingReply jobId={turn.id} text={jobState.replyText} />

@@ -1,15 +1,13 @@
-import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
 
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import type { Message } from "@/core/records/types";
-import { Button } from "@/src/components/ui/Button";
-import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 
 import { useTurnActions } from "../useTurnActions";
-import { Bubble, BubbleActions } from "./Bubble";
+import { Bubble, BubbleActions, BubbleButton } from "./Bubble";
+import { DeleteTurnButton } from "./DeleteTurnButton";
 import { StatusLabel } from "./StatusLabel";
 
 type TurnFailureProps = {
@@ -20,8 +18,7 @@ type TurnFailureProps = {
 };
 
 export function TurnFailure({ turn, error }: TurnFailureProps): ReactElement {
-  const { retryTurn, deleteTurn } = useTurnActions(turn.conversation_id);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { retryTurn } = useTurnActions(turn.conversation_id);
   const isSent = turn.status === "sent";
   const errorMessage = error === undefined ? undefined : getErrorMessage(error);
   useAnnouncement(errorMessage);
@@ -39,34 +36,9 @@ export function TurnFailure({ turn, error }: TurnFailureProps): ReactElement {
         </Text>
       ) : null}
       <BubbleActions>
-        <Button
-          label={isSent ? "Retry check" : "Retry"}
-          variant="text"
-          onPress={() => retryTurn(turn)}
-          style={styles.button}
-        />
-        {!isSent && (
-          <Button
-            label="Delete"
-            variant="text"
-            onPress={() => setIsConfirmingDeletion(true)}
-            style={styles.button}
-          />
-        )}
+        <BubbleButton label={isSent ? "Retry check" : "Retry"} onPress={() => retryTurn(turn)} />
+        {!isSent && <DeleteTurnButton turn={turn} />}
       </BubbleActions>
-      {isConfirmingDeletion && (
-        <ConfirmDialog
-          title="Delete this message?"
-          message="Your partner hasn't answered it."
-          confirmLabel="Delete"
-          onConfirm={() => deleteTurn(turn)}
-          onCancel={() => setIsConfirmingDeletion(false)}
-        />
-      )}
     </Bubble>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { paddingHorizontal: 12 },
-});
