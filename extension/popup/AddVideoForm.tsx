@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 
 import type { FunctionsClient } from "@/core/contracts/functionsClient";
 import { addVideoLinkContract } from "@/core/contracts/video";
@@ -7,6 +7,7 @@ import { LANGUAGE_CODES, languageCodeSchema, LANGUAGES, type LanguageCode } from
 import { VIDEO_SITE_NAMES, type VideoLink } from "@/core/video/links/VideoLink";
 
 import { AddVideoFailure } from "./AddVideoFailure";
+import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { saveLanguage } from "./storedState";
 import { Theme } from "./Theme";
@@ -18,6 +19,7 @@ type AddVideoFormProps = { api: FunctionsClient; link: VideoLink; pageTitle: str
 
 export function AddVideoForm({ api, link, pageTitle }: AddVideoFormProps): ReactElement {
   const [selectedLang, setSelectedLang] = useLessonLanguage(api);
+  const submitButtonRef = useRef<HTMLButtonElement>(null);
   const {
     mutate: addVideo,
     reset,
@@ -26,7 +28,11 @@ export function AddVideoForm({ api, link, pageTitle }: AddVideoFormProps): React
     isPending,
   } = useMutation({
     mutationFn: (lang: LanguageCode) => api.call(addVideoLinkContract, { link: link.url, lang }),
-    onMutate: (lang) => setSelectedLang(lang),
+    onMutate: (lang) => {
+      setSelectedLang(lang);
+      // The request removes the "Add in …" buttons, and one of them may have the focus.
+      submitButtonRef.current?.focus();
+    },
     onSuccess: (_result, lang) => saveLanguage(lang),
   });
 
@@ -74,9 +80,15 @@ export function AddVideoForm({ api, link, pageTitle }: AddVideoFormProps): React
             </select>
           </div>
           {error && <AddVideoFailure error={error} onSelectLanguage={addVideo} />}
-          <button type="submit" autoFocus disabled={isPending} aria-busy={isPending}>
+          <Button
+            ref={submitButtonRef}
+            type="submit"
+            autoFocus
+            isDisabled={isPending}
+            aria-busy={isPending}
+          >
             {isPending ? "Getting the captions…" : "Add to library"}
-          </button>
+          </Button>
         </form>
       )}
     </>

@@ -8,6 +8,7 @@ import { CODE_LENGTH } from "@/core/account/credentials";
 import { signInWithCodeContract } from "@/core/contracts/account";
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 
+import { Button } from "./Button";
 import type { ExtensionServices } from "./ExtensionServices";
 import { Field } from "./Field";
 
@@ -55,9 +56,9 @@ export function CodeForm({
         autoFocus
         error={errors.code?.message}
       />
-      <button type="submit" disabled={isSubmitting} aria-busy={isSubmitting}>
+      <Button type="submit" isDisabled={isSubmitting} aria-busy={isSubmitting}>
         Sign in
-      </button>
+      </Button>
       <button type="button" className="text" onClick={onBack}>
         Use a password or a new code
       </button>

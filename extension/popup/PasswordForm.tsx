@@ -9,6 +9,7 @@ import { emailSchema, passwordSignInSchema } from "@/core/account/credentials";
 import { requestSignInCodeContract } from "@/core/contracts/account";
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 
+import { Button } from "./Button";
 import type { ExtensionServices } from "./ExtensionServices";
 import { Field } from "./Field";
 
@@ -65,17 +66,17 @@ export function PasswordForm({
         autoComplete="current-password"
         error={errors.password?.message}
       />
-      <button type="submit" disabled={isBusy} aria-busy={isSubmitting}>
+      <Button type="submit" isDisabled={isBusy} aria-busy={isSubmitting}>
         Sign in
-      </button>
-      <button
+      </Button>
+      <Button
         type="button"
-        disabled={isBusy}
+        isDisabled={isBusy}
         aria-busy={codeRequest.isPending}
         onClick={requestCode}
       >
         Email me a code
-      </button>
+      </Button>
     </form>
   );
 }

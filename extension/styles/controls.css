@@ -28,13 +28,13 @@ button {
     background: none;
     font-size: 14px;
   }
-  &:enabled:hover {
+  &:not([aria-disabled="true"]):hover {
     filter: brightness(0.95);
   }
-  &:enabled:active {
+  &:not([aria-disabled="true"]):active {
     opacity: 0.65;
   }
-  &:disabled {
+  &[aria-disabled="true"] {
     cursor: progress;
   }
   &[aria-busy="true"]::before {
