@@ -57,5 +57,5 @@ export function ModalOverlay({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   passThrough: { pointerEvents: "box-none" },
-  backdrop: { cursor: "auto", outlineStyle: "solid", outlineWidth: 0 },
+  backdrop: { cursor: "auto", outlineOffset: -4 },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { useRef, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import type { ColorName } from "@/src/theme/theme";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { Column } from "./Column";
+import { useFocusRecovery } from "./useFocusRecovery";
 
 type ScreenProps = PropsWithChildren<{ background?: ColorName }>;
 
@@ -17,8 +18,12 @@ type ScreenProps = PropsWithChildren<{ background?: ColorName }>;
 export function Screen({ background = "canvas", children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
+  const screenRef = useRef<View>(null);
+  useFocusRecovery(screenRef);
   return (
     <View
+      ref={screenRef}
+      role="main"
       style={[
         styles.fill,
         { backgroundColor: colors[background], paddingLeft: left, paddingRight: right },

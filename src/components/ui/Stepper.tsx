@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type StepperProps = {
   /** Completes "Decrease …" and "Increase …" for screen readers. */
@@ -24,6 +25,14 @@ export function Stepper({
   step,
   onValueChange,
 }: StepperProps): ReactElement {
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueLabel : null);
+
+  const changeValue = (newValue: number): void => {
+    setHasChanged(true);
+    onValueChange(newValue);
+  };
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -31,7 +40,7 @@ export function Stepper({
         label={`Decrease ${name}`}
         isTinted
         disabled={value <= min}
-        onPress={() => onValueChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
       <Text variant="label" isCentered aria-live="polite" style={styles.value}>
         {valueLabel}
@@ -41,7 +50,7 @@ export function Stepper({
         label={`Increase ${name}`}
         isTinted
         disabled={value >= max}
-        onPress={() => onValueChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { useTheme } from "@/src/theme/ThemeProvider";
 import { FONTS } from "@/src/theme/typography";
 
 import { Icon, type IconName } from "./Icon";
+import { RETURN_KEY_PROPS } from "./keyboardActivation";
 import { Text } from "./Text";
 import { getLanguageProps, getLanguageStyle } from "./textLanguage";
 import { useAnnouncement } from "./useAnnouncement";
@@ -61,6 +62,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? "dark" : "light"}
           {...getLanguageProps(valueLang)}
+          {...RETURN_KEY_PROPS}
           {...props}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from "react";
-import type { Role } from "react-native";
+import type { Role, TextInputProps } from "react-native";
 
 export type KeyboardActivationProps = { onKeyDown?: (event: KeyboardEvent<HTMLElement>) => void };
 
@@ -7,3 +7,6 @@ export type KeyboardActivationProps = { onKeyDown?: (event: KeyboardEvent<HTMLEl
 export function getKeyboardActivationProps(_role: Role): KeyboardActivationProps {
   return {};
 }
+
+/** On a phone, the return key dismisses the on-screen keyboard by blurring the field. */
+export const RETURN_KEY_PROPS: TextInputProps = {};

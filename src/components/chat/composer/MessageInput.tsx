@@ -6,7 +6,7 @@ import { getLanguageProps, getLanguageStyle } from "@/src/components/ui/textLang
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { FONTS } from "@/src/theme/typography";
 
-import { AUTO_GROW_STYLE, getSubmitKeyProps } from "./inputProps";
+import { AUTO_GROW_STYLE, getSubmitKeyProps, INITIAL_FOCUS_PROPS } from "./inputProps";
 
 type MessageInputProps = {
   lang: LanguageCode;
@@ -26,6 +26,7 @@ export function MessageInput({ lang, onSubmit, ...props }: MessageInputProps): R
       {...props}
       {...getLanguageProps(valueLang)}
       {...getSubmitKeyProps(onSubmit)}
+      {...INITIAL_FOCUS_PROPS}
       multiline
       aria-label="Message"
       placeholder={`Write in ${LANGUAGES[lang].name}`}

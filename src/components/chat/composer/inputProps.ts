@@ -16,3 +16,6 @@ export function getAssistiveActivationProps(onActivate: () => void): ViewProps {
     onAccessibilityAction: onActivate,
   };
 }
+
+/** Only a browser starts in the input: on a phone, the on-screen keyboard would cover the thread. */
+export const INITIAL_FOCUS_PROPS: TextInputProps = {};

@@ -23,3 +23,6 @@ export function getAssistiveActivationProps(onActivate: () => void): object {
     },
   };
 }
+
+/** Read by `useFocusRecovery`, so that a keyboard user does not tab through the thread first. */
+export const INITIAL_FOCUS_PROPS = { dataSet: { initialFocus: true } };
