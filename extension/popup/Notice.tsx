@@ -1,16 +1,13 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
-type NoticeProps = PropsWithChildren<{ tone: "info" | "success" | "error"; title?: string }>;
+import { AUTO_FOCUS_PROPS } from "./autoFocusProps";
 
-/** A success replaces the form, so it takes over the focus, which also has it read aloud. */
-function focusElement(element: HTMLElement | null): void {
-  element?.focus();
-}
+type NoticeProps = PropsWithChildren<{ tone: "info" | "success" | "error"; title?: string }>;
 
 export function Notice({ tone, title, children }: NoticeProps): ReactElement {
   return (
     <p
-      {...(tone === "success" && { ref: focusElement, tabIndex: -1 })}
+      {...(tone === "success" && AUTO_FOCUS_PROPS)}
       role={tone === "error" ? "alert" : "status"}
       className={`notice ${tone}`}
     >
