@@ -5,6 +5,7 @@ import { expect, getButton, signIn, test } from "./support/app";
 import { getConversationRow, getMessageInput } from "./support/chat";
 import { getFeedback, getSetCard } from "./support/exercises";
 import { getTranscript, openLesson } from "./support/lesson";
+import { expectPage, getPageView, startReading } from "./support/reader";
 
 const MAX_TAB_COUNT = 40;
 
@@ -68,6 +69,19 @@ test("the focus stays in an exercise after a typed answer", async ({ page, learn
 
   await expect(getFeedback(page)).toContainText("Correct");
   await expect(page.locator("main :focus")).toBeVisible();
+});
+
+test("Tab continues in the new page after a page turn", async ({ page, learner }) => {
+  const wordPickerButton = getButton(getPageView(page), "Choose a word");
+  await startReading(page, learner, ["Llovía.", "Era tarde."]);
+  await tabTo(page, wordPickerButton);
+
+  await page.keyboard.press("ArrowRight");
+  await expectPage(page, 2, 2);
+  await expect(page.locator("main div:focus")).toBeVisible();
+  await page.keyboard.press("Tab");
+
+  await expect(wordPickerButton).toBeFocused();
 });
 
 test("Tab follows the cues' order after rows are recycled", async ({ page, learner }) => {

@@ -5,7 +5,7 @@ import type { View } from "react-native";
 const SCOPE_SELECTOR = "main, [role=dialog]";
 const HEADING_SELECTOR = "[role=heading]";
 const DISABLED_SELECTOR = "[aria-disabled=true]";
-const NON_TARGET_SELECTOR = `${DISABLED_SELECTOR}, [aria-hidden=true], [readonly], div:empty`;
+const NON_TARGET_SELECTOR = `${DISABLED_SELECTOR}, [readonly], div:empty`;
 
 /** For each scope, its last focused element followed by that element's fallbacks. */
 const targetsByScope = new WeakMap<Element, Element[]>();
@@ -17,7 +17,7 @@ const sizeObserver = new ResizeObserver(scheduleRecovery);
 const mutationObserver = new MutationObserver(scheduleRecovery);
 
 function isVisible(element: Element): element is HTMLElement {
-  return element.checkVisibility();
+  return element.checkVisibility() && !element.closest("[aria-hidden=true]");
 }
 
 function isValidTarget(element: Element | null): element is HTMLElement {
@@ -86,8 +86,8 @@ function trackFocusedElement(): void {
 document.addEventListener("keydown", ({ key }) => (lastKey = key), { capture: true });
 document.addEventListener("pointerdown", () => (lastKey = undefined), { capture: true });
 document.addEventListener("focusin", trackFocusedElement);
-// `Keyboard.dismiss()` blurs the field that Enter submitted. Tab may leave the page.
-document.addEventListener("focusout", () => lastKey === "Enter" && scheduleRecovery());
+// `Keyboard.dismiss()` and `inert` blur an element that keeps its size. Tab may leave the page.
+document.addEventListener("focusout", () => lastKey !== "Tab" && scheduleRecovery());
 
 /**
  * Keeps a keyboard user's focus off `<body>`. A new screen focuses its heading, a screen that is
