@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { LibraryItem, TranscriptCue } from "@/core/records/types";
 import { useWordSelection } from "@/src/components/text/useWordSelection";
 import { WordSheet } from "@/src/components/text/WordSheet";
 import { Footer } from "@/src/components/ui/Footer";
+import { useReadingOrder } from "@/src/components/ui/useReadingOrder";
 
 import { StudyControls } from "./controls/StudyControls";
 import { TransportControls } from "./controls/TransportControls";
@@ -27,6 +28,9 @@ export function Lesson({ item, cues, startMs }: LessonProps): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height && height < MIN_STACKED_HEIGHT;
+  const bodyRef = useRef<View>(null);
+  // After the controls, so that Tab does not have to pass through every cue to reach them.
+  useReadingOrder(bodyRef, 1);
 
   const toggleText = (): void => {
     setIsTextHidden(!isTextHidden);
@@ -36,7 +40,7 @@ export function Lesson({ item, cues, startMs }: LessonProps): ReactElement {
   return (
     <>
       <LessonHeader title={item.title} lang={item.lang} controller={controller} />
-      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
+      <View ref={bodyRef} style={[styles.body, isSideBySide && styles.sideBySide]}>
         <View style={isSideBySide && styles.videoColumn}>
           <VideoPane
             playbackJson={item.playback}

@@ -42,7 +42,8 @@ export function Banner({
 
   return (
     <View
-      role={tone === "error" ? "alert" : "status"}
+      // Screen readers announce an alert when it mounts, and a status only when it changes.
+      role={tone === "info" ? "status" : "alert"}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
