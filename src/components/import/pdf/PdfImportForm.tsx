@@ -12,9 +12,12 @@ import { PdfErrorBanner } from "./PdfErrorBanner";
 import { PdfProgressCard } from "./PdfProgressCard";
 import { usePdfImport } from "./usePdfImport";
 
-export function PdfImportForm({ lang, languageField }: ImportFormProps): ReactElement {
+export function PdfImportForm({ lang, languageField, onImported }: ImportFormProps): ReactElement {
   const isOnline = useIsOnline();
-  const { file, progress, error, chooseFile, cancelImport, retryImport } = usePdfImport(lang);
+  const { file, progress, error, chooseFile, cancelImport, retryImport } = usePdfImport(
+    lang,
+    onImported,
+  );
 
   return (
     <>

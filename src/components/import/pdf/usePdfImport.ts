@@ -35,7 +35,7 @@ type PdfImport = {
 };
 
 /** An import continues after the learner leaves the screen, and then reports in a toast. */
-export function usePdfImport(lang: LanguageCode): PdfImport {
+export function usePdfImport(lang: LanguageCode, onImported: (itemId: string) => void): PdfImport {
   const navigation = useAppNavigation();
   const { api, mediaStore } = useServices();
   const { store, syncEngine } = useSession();
@@ -60,7 +60,7 @@ export function usePdfImport(lang: LanguageCode): PdfImport {
     gcTime: 0,
     onSuccess: (_, { itemId, controller }) => {
       if (controller.signal.aborted) return;
-      if (navigation.isFocused()) navigation.replace("Reader", { itemId });
+      if (navigation.isFocused()) onImported(itemId);
       else showToast("Your PDF is in the Library.");
     },
     onError: (error, { controller }) => {

@@ -1,6 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { LANGUAGES } from "@/core/languages";
@@ -8,39 +7,41 @@ import {
   countPastedCharacters,
   MAX_TEXT_CHARACTERS,
   suggestTitle,
-  textImportSchema,
 } from "@/core/library/textImportSchema";
 import { formatNumber } from "@/core/text/format";
 import type { ImportFormProps } from "@/src/components/import/ImportFormProps";
 import { Button } from "@/src/components/ui/Button";
-import { DiscardGuard } from "@/src/components/ui/DiscardGuard";
 import { Footer } from "@/src/components/ui/Footer";
 import { FormTextField } from "@/src/components/ui/FormTextField";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { Text } from "@/src/components/ui/Text";
+import { useIsShortWindow } from "@/src/components/ui/useIsShortWindow";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useSession } from "@/src/hooks/useSession";
 import { useToast } from "@/src/hooks/useToast";
-import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 import { importText } from "@/src/services/textImport";
 
-export function TextImportForm({ lang, languageField }: ImportFormProps): ReactElement {
-  const navigation = useAppNavigation();
+import type { TextImportFormState } from "./useTextImportForm";
+
+type TextImportFormProps = ImportFormProps & { form: TextImportFormState };
+
+export function TextImportForm({
+  lang,
+  languageField,
+  onImported,
+  form,
+}: TextImportFormProps): ReactElement {
   const { store } = useSession();
   const { showError } = useToast();
+  const isShortWindow = useIsShortWindow();
   const isOnline = useIsOnline();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(textImportSchema),
-    defaultValues: { title: "", text: "" },
-  });
+  const { control, handleSubmit } = form;
+  const { isSubmitting } = useFormState({ control });
   const text = useWatch({ control, name: "text" });
   const characterCount = countPastedCharacters(text);
 
   const submitText = handleSubmit((values) =>
-    importText(store, { ...values, lang }).then(
-      (itemId) => navigation.replace("Reader", { itemId }),
-      showError,
-    ),
+    importText(store, { ...values, lang }).then(onImported, showError),
   );
 
   return (
@@ -56,7 +57,7 @@ export function TextImportForm({ lang, languageField }: ImportFormProps): ReactE
           multiline
           autoCorrect={false}
           spellCheck={false}
-          style={styles.textInput}
+          style={{ height: isShortWindow ? 120 : 220 }}
         />
         <Text
           variant="caption"
@@ -77,16 +78,14 @@ export function TextImportForm({ lang, languageField }: ImportFormProps): ReactE
         <Button
           label="Import text"
           disabled={!isOnline}
-          isLoading={formState.isSubmitting}
+          isLoading={isSubmitting}
           onPress={() => submitText()}
         />
       </Footer>
-      <DiscardGuard hasUnsavedText={characterCount > 0} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  textInput: { height: 220 },
   counter: { alignSelf: "flex-end", marginTop: -6, marginBottom: -12 },
 });

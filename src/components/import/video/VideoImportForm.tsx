@@ -32,7 +32,11 @@ const formSchema = z.object({
   }),
 });
 
-export function VideoImportForm({ lang, languageField }: ImportFormProps): ReactElement {
+export function VideoImportForm({
+  lang,
+  languageField,
+  onImported,
+}: ImportFormProps): ReactElement {
   const isOnline = useIsOnline();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -43,7 +47,7 @@ export function VideoImportForm({ lang, languageField }: ImportFormProps): React
   const linkText = useWatch({ control, name: "link" });
   const { link } = parseVideoLink(linkText);
   const { isImporting, error, attemptedLang, importInLanguage, importWithCaptionFile } =
-    useVideoImport(linkText, lang);
+    useVideoImport(linkText, lang, onImported);
 
   const submitLink = handleSubmit(() => {
     Keyboard.dismiss();

@@ -7,7 +7,6 @@ import type { LanguageCode } from "@/core/languages";
 import { useServices } from "@/src/hooks/useServices";
 import { useSession } from "@/src/hooks/useSession";
 import { useToast } from "@/src/hooks/useToast";
-import { useAppNavigation } from "@/src/navigation/useAppNavigation";
 
 import { pickCaptionFile } from "./pickCaptionFile";
 
@@ -22,8 +21,11 @@ type VideoImport = {
   importWithCaptionFile: () => Promise<void>;
 };
 
-export function useVideoImport(link: string, selectedLang: LanguageCode): VideoImport {
-  const navigation = useAppNavigation();
+export function useVideoImport(
+  link: string,
+  selectedLang: LanguageCode,
+  onImported: (itemId: string) => void,
+): VideoImport {
   const { api } = useServices();
   const { syncEngine } = useSession();
   const { showToast, showError } = useToast();
@@ -39,12 +41,13 @@ export function useVideoImport(link: string, selectedLang: LanguageCode): VideoI
   });
   useEffect(() => reset(), [link, selectedLang, reset]);
 
-  const openLesson = ({ status, item_id }: ContractOutput<typeof importVideoContract>): void => {
+  const reportResult = ({ status, item_id }: ContractOutput<typeof importVideoContract>): void => {
     if (status === "duplicate") showToast("Already in your library");
-    navigation.replace("Lesson", { itemId: item_id });
+    onImported(item_id);
   };
   // Passed to `mutate`, the callback does not run after the learner has left the screen.
-  const startImport = (options: ImportOptions): void => mutate(options, { onSuccess: openLesson });
+  const startImport = (options: ImportOptions): void =>
+    mutate(options, { onSuccess: reportResult });
   const attemptedLang = variables?.lang ?? selectedLang;
 
   return {
