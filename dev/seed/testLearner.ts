@@ -30,8 +30,8 @@ export async function seedTestLearner(): Promise<void> {
     }),
   );
   await seedLibrary(userId);
-  await seedLesson(userId);
-  await seedWords(userId);
+  const lessonId = await seedLesson(userId);
   await seedConversations(userId);
+  await seedWords(userId, lessonId);
   await seedExercises(userId);
 }

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import type { LanguageCode } from "@/core/languages";
 import { deriveWordId } from "@/core/records/ids";
 import type { NewFields, Word } from "@/core/records/types";
 import {
@@ -11,9 +12,9 @@ import {
 import { sliceRange } from "@/core/text/ranges";
 import { getTokens } from "@/core/text/tokens";
 import { describeSelection } from "@/core/words/selection";
-import { GlossaryIndex } from "@/dev/dictionary/GlossaryIndex";
-import { SAMPLE_TEXT_GLOSSARY } from "@/dev/samples/glossary";
+import { standInGlossary } from "@/dev/dictionary/standInGlossary";
 import { readSamplePages, SAMPLE_DOCUMENTS, type SampleName } from "@/dev/samples/sampleDocuments";
+import { queryRecords } from "@/functions/sync/recordQueries";
 import { runRecordTransaction } from "@/functions/sync/recordTransaction";
 import { createEncodedTokens } from "@/functions/text/tokenize";
 
@@ -22,23 +23,25 @@ import { deriveSampleItemId } from "./library";
 /** The terms saved from each sample: one space-separated list for each box, from box 1. */
 const TERM_LISTS: Partial<Record<SampleName, string[]>> = {
   pdf: [
-    "muelle oxidada bolsillo ahorradas niebla apagado enfría cuidaba sonreían",
-    "faro cuchara tormenta monedas fantasma rocas descubrió debajo",
-    "noticia periódicos lápiz pesca delante esperanza",
-    "acordarse triste biblioteca abuela",
+    "muelle oxidada bolsillo niebla apagado",
+    "faro cuchara tormenta monedas fantasma",
+    "noticia periódicos lápiz pesca delante esperanza rocas descubrió debajo",
+    "acordarse triste biblioteca abuela ahorradas enfría cuidaba sonreían",
     "playa pueblo",
   ],
   es: [
-    "esquina aceitunas",
+    "esquina",
     "costumbre prisa trozo",
-    "cesta elegir huele descansar",
+    "cesta elegir huele descansar aceitunas",
     "receta temprano postre cebollas vecinos",
     "mercado naranja queso dulce mediodía",
   ],
-  ja: ["大雪 近づく 駅長", "毎朝 座る", "猫"],
-  ko: ["시골", "함께"],
-  zh: ["热闹", "茶馆"],
+  ja: ["大雪", "近づく", "駅長 毎朝", "座る 猫"],
+  ko: ["", "시골", "함께 혼자 조금"],
+  zh: ["", "热闹", "茶馆 下棋 绿茶"],
 };
+const LESSON_TERM_LISTS = ["", "pleut", "fromager quartier conseil", "marché"];
+const CONVERSATION_TERM_LISTS = ["tarta cocinar"];
 
 const STARRED_TERMS = [
   "muelle",
@@ -57,7 +60,13 @@ const DUE_TERMS = [
   "noticia", "elegir", "acordarse", "temprano", "mediodía",
 ];
 
-const glossary = new GlossaryIndex([SAMPLE_TEXT_GLOSSARY]);
+type WordSource = {
+  sourceIds: Pick<NewFields<"words">, "source_item_id" | "source_conversation_id">;
+  lang: LanguageCode;
+  termLists: string[];
+  /** `position` is a page number, a cue's start in milliseconds, or null for a message. */
+  passages: { text: string; position: number | null }[];
+};
 
 /** `index` spreads the words of one box over the days of its interval. */
 function createReviewHistory(
@@ -82,12 +91,10 @@ function createReviewHistory(
 /** Returns what a tap on the first occurrence of `term` and its look-up would have saved. */
 async function describeTerm(
   term: string,
-  name: SampleName,
-  pageTexts: string[],
+  { lang, passages }: WordSource,
 ): Promise<Omit<NewFields<"words">, "due_at" | "created_at">> {
-  const { lang } = SAMPLE_DOCUMENTS[name];
-  const entry = glossary.findWord(term, lang);
-  for (const [pageIndex, text] of pageTexts.entries()) {
+  const entry = standInGlossary.findWord(term, lang);
+  for (const { text, position } of passages) {
     const encodedTokens = await createEncodedTokens(text, lang);
     const token = getTokens(text, lang, encodedTokens).find(
       (candidate) => (candidate.lemma ?? sliceRange(text, candidate).toLowerCase()) === term,
@@ -100,28 +107,71 @@ async function describeTerm(
       translation: entry.translation,
       base_form: entry.baseForm,
       grammar_note: entry.grammarNote,
-      source_position: pageIndex + 1,
+      source_position: position,
     };
   }
-  throw new Error(`Term "${term}" is missing from sample "${name}" or from its glossary`);
+  throw new Error(`Term "${term}" is missing from its "${lang}" sample or from its glossary`);
 }
 
-async function createSampleWords(userId: string, name: SampleName): Promise<NewFields<"words">[]> {
+async function loadDocumentSource(userId: string, name: SampleName): Promise<WordSource> {
   const pageTexts = await readSamplePages(name);
-  const words = (TERM_LISTS[name] ?? []).flatMap((termList, boxIndex) =>
-    termList.split(" ").map(async (term, index) => ({
-      ...(await describeTerm(term, name, pageTexts)),
-      ...createReviewHistory(term, boxIndex + 1, index),
-      source_item_id: deriveSampleItemId(userId, name),
-      starred: STARRED_TERMS.includes(term),
-    })),
+  return {
+    sourceIds: { source_item_id: deriveSampleItemId(userId, name) },
+    lang: SAMPLE_DOCUMENTS[name].lang,
+    termLists: TERM_LISTS[name] ?? [],
+    passages: pageTexts.map((text, index) => ({ text, position: index + 1 })),
+  };
+}
+
+async function loadLessonSource(userId: string, itemId: string): Promise<WordSource> {
+  const cues = await queryRecords(userId, "transcriptCues");
+  const passages = cues.map(({ text, start_ms }) => ({ text, position: start_ms }));
+  return {
+    sourceIds: { source_item_id: itemId },
+    lang: "fr",
+    termLists: LESSON_TERM_LISTS,
+    passages,
+  };
+}
+
+async function loadLatestConversationSource(userId: string): Promise<WordSource> {
+  const conversations = await queryRecords(userId, "conversations");
+  const [{ id, lang }] = conversations.sort((a, b) => b.last_message_at - a.last_message_at);
+  const passages = (await queryRecords(userId, "messages"))
+    .filter(({ conversation_id }) => conversation_id === id)
+    .map(({ text }) => ({ text, position: null }));
+  return {
+    sourceIds: { source_conversation_id: id },
+    lang,
+    termLists: CONVERSATION_TERM_LISTS,
+    passages,
+  };
+}
+
+function createSampleWords(source: WordSource): Promise<NewFields<"words">[]> {
+  const words = source.termLists.flatMap((termList, boxIndex) =>
+    termList
+      .split(" ")
+      .filter(Boolean)
+      .map(async (term, index) => ({
+        ...(await describeTerm(term, source)),
+        ...createReviewHistory(term, boxIndex + 1, index),
+        ...source.sourceIds,
+        starred: STARRED_TERMS.includes(term),
+      })),
   );
   return Promise.all(words);
 }
 
-export async function seedWords(userId: string): Promise<void> {
+/** Needs the seeded library, lesson and conversations, from which the words are saved. */
+export async function seedWords(userId: string, lessonId: string): Promise<void> {
   const names = Object.keys(TERM_LISTS) as SampleName[];
-  const wordsBySample = await Promise.all(names.map((name) => createSampleWords(userId, name)));
+  const sources = await Promise.all([
+    ...names.map((name) => loadDocumentSource(userId, name)),
+    loadLessonSource(userId, lessonId),
+    loadLatestConversationSource(userId),
+  ]);
+  const wordsBySample = await Promise.all(sources.map(createSampleWords));
   await runRecordTransaction(userId, (transaction) => {
     for (const word of wordsBySample.flat()) {
       transaction.create("words", deriveWordId(userId, word.lang, word.term), word);

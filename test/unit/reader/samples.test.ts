@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { assertEnoughText } from "@/core/exercises/sourceLimits";
 import { sliceRange } from "@/core/text/ranges";
 import { splitSentences } from "@/core/text/sentences";
 import { GlossaryIndex } from "@/dev/dictionary/GlossaryIndex";
@@ -24,4 +25,10 @@ test.each(SAMPLES)("the glossary has every sentence of sample %s", async (name, 
   const text = await readSampleText(name);
   const sentences = splitSentences(text, lang).map((range) => sliceRange(text, range));
   expect(sentences.filter((sentence) => !glossary.findSentence(sentence, lang))).toEqual([]);
+});
+
+test.each(SAMPLES)("sample %s is long enough to make exercises from", async (name) => {
+  const text = (await readSamplePages(name)).join("");
+
+  expect(() => assertEnoughText(text)).not.toThrow();
 });
