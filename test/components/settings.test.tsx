@@ -60,3 +60,9 @@ test("a tap dismisses the toast of a failed sync", async () => {
 
   expect(screen.queryByText(toastMessage)).not.toBeOnTheScreen();
 });
+
+test("the Plan screen shows today's use of the allowance", async () => {
+  await renderApp("settings/plan", { getAllowance: () => ({ used_count: 37, limit: 1000 }) });
+
+  expect(await screen.findByText("37 of 1,000 AI requests")).toBeOnTheScreen();
+});

@@ -15,6 +15,7 @@ import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useServices } from "@/src/hooks/useServices";
 import type { Subscriptions } from "@/src/services/Subscriptions";
 
+import { AllowanceCard } from "./AllowanceCard";
 import { PlanCard } from "./PlanCard";
 import { usePlanId, useStoreAction, type StoreAction } from "./usePlan";
 
@@ -50,7 +51,8 @@ function PlanOptions({ subscriptions }: { subscriptions: Subscriptions }): React
   if (plan.isPending) return <LoadingState />;
   return (
     <ScrollContent>
-      <OfflineBanner message="Changing your plan needs a connection." />
+      <OfflineBanner message="Connect to see today's use or change your plan." />
+      {isOnline && <AllowanceCard planId={plan.data} />}
       <Text color="muted">
         Every feature is free. Plus raises your daily allowance for chat replies, word look-ups and
         exercises.
