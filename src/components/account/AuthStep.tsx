@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { BOX_COUNT } from "@/core/records/word";
 import { Header } from "@/src/components/ui/Header";
+import { Petals } from "@/src/components/ui/Petals";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { Text } from "@/src/components/ui/Text";
@@ -12,7 +14,11 @@ type AuthStepProps = PropsWithChildren<{ title: string; description: string }>;
 export function AuthStep({ title, description, children }: AuthStepProps): ReactElement {
   return (
     <Screen background="card">
-      <Header />
+      <Header>
+        <View style={styles.mark}>
+          <Petals filledCount={BOX_COUNT} size={32} />
+        </View>
+      </Header>
       <ScrollContent>
         <Text variant="display" role="heading">
           {title}
@@ -27,5 +33,6 @@ export function AuthStep({ title, description, children }: AuthStepProps): React
 }
 
 const styles = StyleSheet.create({
+  mark: { marginRight: 12 },
   description: { marginBottom: 8 },
 });

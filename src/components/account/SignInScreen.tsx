@@ -9,6 +9,7 @@ import { HeaderBar } from "@/src/components/ui/HeaderBar";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useServices } from "@/src/hooks/useServices";
 import type { ScreenProps } from "@/src/navigation/routes";
 
@@ -19,6 +20,7 @@ import { Wordmark } from "./Wordmark";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { auth } = useServices();
+  const isOnline = useIsOnline();
   const { form, submitForm, isSubmitting, formError } = useAuthForm(
     passwordSignInSchema,
     { email: "", password: "" },
@@ -50,7 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
           onSubmitEditing={() => form.setFocus("password")}
         />
         <PasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
-        <ErrorBanner error={formError ?? codeRequest.error} />
+        {isOnline && <ErrorBanner error={formError ?? codeRequest.error} />}
         <Button
           label="Sign in"
           isLoading={isSubmitting}

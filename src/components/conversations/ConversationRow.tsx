@@ -18,9 +18,17 @@ function getTopicIcon({ topic, source_item_id }: Conversation): IconName {
   return SUGGESTED_TOPICS.find(({ label }) => label === topic)?.icon ?? "comment";
 }
 
-type ConversationRowProps = { conversation: Conversation; disabled?: boolean };
+type ConversationRowProps = {
+  conversation: Conversation;
+  disabled?: boolean;
+  isTimeHidden?: boolean;
+};
 
-export function ConversationRow({ conversation, disabled }: ConversationRowProps): ReactElement {
+export function ConversationRow({
+  conversation,
+  disabled,
+  isTimeHidden,
+}: ConversationRowProps): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const { id, title, lang, formality, last_message_at } = conversation;
@@ -34,9 +42,11 @@ export function ConversationRow({ conversation, disabled }: ConversationRowProps
         numberOfLines={1}
         leading={<IconBadge icon={getTopicIcon(conversation)} />}
         trailing={
-          <Text variant="caption" color="muted">
-            {formatPastTime(last_message_at, now)}
-          </Text>
+          !isTimeHidden && (
+            <Text variant="caption" color="muted">
+              {formatPastTime(last_message_at, now)}
+            </Text>
+          )
         }
         disabled={disabled}
         onPress={() => navigation.navigate("Chat", { conversationId: id })}

@@ -44,7 +44,11 @@ export function DeletableConversationRow({
     >
       <View style={[styles.row, { backgroundColor: colors.card }]}>
         <View style={styles.summary}>
-          <ConversationRow conversation={conversation} disabled={isSwiping} />
+          <ConversationRow
+            conversation={conversation}
+            disabled={isSwiping}
+            isTimeHidden={isEditing}
+          />
         </View>
         {isEditing && (
           <IconButton

@@ -9,6 +9,8 @@ import { RowGroup } from "@/src/components/ui/RowGroup";
 type FormalityListProps = {
   lang: LanguageCode;
   selectedFormality: Formality;
+  /** Set outside a sheet. */
+  isOnCanvas?: boolean;
   onSelect: (formality: Formality) => void;
 };
 
@@ -16,10 +18,11 @@ type FormalityListProps = {
 export function FormalityList({
   lang,
   selectedFormality,
+  isOnCanvas,
   onSelect,
 }: FormalityListProps): ReactElement {
   return (
-    <RowGroup role="radiogroup" aria-label="Formality">
+    <RowGroup role="radiogroup" aria-label="Formality" isOutlined={!isOnCanvas}>
       {FORMALITIES.map((formality) => (
         <RadioRow
           key={formality}

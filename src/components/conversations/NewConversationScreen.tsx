@@ -34,6 +34,7 @@ export function NewConversationScreen({ route }: ScreenProps<"NewConversation">)
           <FormalityList
             lang={values.lang}
             selectedFormality={values.formality}
+            isOnCanvas
             onSelect={(formality) => setValue("formality", formality)}
           />
           <SectionTitle>

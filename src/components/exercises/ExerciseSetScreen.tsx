@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { parseItems, type ExerciseItem } from "@/core/exercises/items";
 import type { ExerciseSet } from "@/core/records/types";
+import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Header } from "@/src/components/ui/Header";
 import { MissingRecordScreen } from "@/src/components/ui/MissingRecordScreen";
@@ -15,7 +16,7 @@ import { ActiveAttempt } from "./ActiveAttempt";
 import { AttemptResults } from "./AttemptResults";
 import { useAttempts } from "./useAttempts";
 
-export function ExerciseSetScreen({ route }: ScreenProps<"ExerciseSet">): ReactElement {
+export function ExerciseSetScreen({ route, navigation }: ScreenProps<"ExerciseSet">): ReactElement {
   const set = useRecord("exerciseSets", route.params.setId);
   if (!set) return <MissingRecordScreen recordName="exercise set" />;
 
@@ -32,7 +33,9 @@ export function ExerciseSetScreen({ route }: ScreenProps<"ExerciseSet">): ReactE
               icon="puzzle-piece"
               title="This set can't be opened"
               message="It may have been made by a newer version of Verbena. Update the app, or make a new set."
-            />
+            >
+              <Button label="Make a new set" onPress={() => navigation.replace("NewExerciseSet")} />
+            </EmptyState>
           </>
         )}
       </Screen>

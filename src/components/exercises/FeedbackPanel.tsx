@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import type { Verdict } from "@/core/exercises/ExerciseRules";
 import { summarizeItem, type ExerciseItem } from "@/core/exercises/items";
 import type { LanguageCode } from "@/core/languages";
-import type { Word } from "@/core/records/types";
 import { BOX_COUNT } from "@/core/records/word";
 import { Button } from "@/src/components/ui/Button";
 import { Petals } from "@/src/components/ui/Petals";
@@ -28,9 +27,8 @@ const VERDICT_TITLES: Record<Verdict, string> = {
 /** Keeps an English sentence left to right when it begins with an Arabic word. */
 const LEFT_TO_RIGHT_MARK = "\u200E";
 
-function describeBox({ term, box }: Word): string {
-  const change = box === BOX_COUNT ? "is in the top box" : `moves up to box ${box}`;
-  return `${LEFT_TO_RIGHT_MARK}${term} ${change}`;
+function describeBox(box: number): string {
+  return box === BOX_COUNT ? "is in the top box" : `moves up to box ${box}`;
 }
 
 type FeedbackPanelProps = {
@@ -66,7 +64,9 @@ export function FeedbackPanel({
               </Text>
               {knownWord && (
                 <Text variant="caption" color="muted">
-                  {describeBox(knownWord)}
+                  {LEFT_TO_RIGHT_MARK}
+                  <Text variant="captionStrong">{knownWord.term}</Text>
+                  {` ${describeBox(knownWord.box)}`}
                 </Text>
               )}
             </View>

@@ -44,9 +44,7 @@ export function GrammarScreen(): ReactElement {
             />
           </EmptyState>
         ) : (
-          <Text color="muted">
-            From your conversations, weakest first. Tap a pattern to practise it.
-          </Text>
+          <Text color="muted">From your conversations, weakest first.</Text>
         )}
         {sections.map((section) => (
           <ThemeProvider key={section.lang} lang={section.lang}>

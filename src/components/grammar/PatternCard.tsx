@@ -5,14 +5,13 @@ import type { GrammarPattern } from "@/core/records/types";
 import { formatNumber } from "@/core/text/format";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { Icon } from "@/src/components/ui/Icon";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
 import type { TouchableProps } from "@/src/components/ui/Touchable";
-import { useTheme } from "@/src/theme/ThemeProvider";
 
 type PatternCardProps = Pick<TouchableProps, "disabled" | "onPress"> & { pattern: GrammarPattern };
 
 export function PatternCard({ pattern, ...props }: PatternCardProps): ReactElement {
-  const { colors } = useTheme();
   const { label, correct, wrong, example, lang } = pattern;
 
   return (
@@ -37,23 +36,15 @@ export function PatternCard({ pattern, ...props }: PatternCardProps): ReactEleme
           {example}
         </Text>
       ) : null}
-      <View style={styles.bar}>
-        {correct > 0 && (
-          <View style={[styles.segment, { flex: correct, backgroundColor: colors.good }]} />
-        )}
-        {wrong > 0 && (
-          <View style={[styles.segment, { flex: wrong, backgroundColor: colors.bad }]} />
-        )}
+      <View aria-hidden style={styles.bar}>
+        <ProgressBar progress={correct / Math.max(1, correct + wrong)} label="Right answers" />
       </View>
       <View style={styles.counts}>
         <Text
           variant="captionStrong"
-          color={correct > 0 ? "good" : "muted"}
+          color={correct > 0 ? "ink" : "muted"}
         >{`${formatNumber(correct)} right`}</Text>
-        <Text
-          variant="captionStrong"
-          color={wrong > 0 ? "bad" : "muted"}
-        >{`${formatNumber(wrong)} wrong`}</Text>
+        <Text variant="captionStrong" color="muted">{`${formatNumber(wrong)} wrong`}</Text>
       </View>
     </TouchableCard>
   );
@@ -63,7 +54,6 @@ const styles = StyleSheet.create({
   card: { gap: 6 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   label: { flex: 1 },
-  bar: { flexDirection: "row", gap: 3, marginTop: 6 },
-  segment: { minWidth: 6, height: 6, borderRadius: 3 },
+  bar: { marginTop: 6 },
   counts: { flexDirection: "row", justifyContent: "space-between" },
 });

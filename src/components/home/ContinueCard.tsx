@@ -47,6 +47,6 @@ export function ContinueCard({ item }: { item: LibraryItem }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 8 },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 12 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   progress: { marginTop: 6 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from "@/core/languages";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
-import { CARD_RADIUS } from "@/src/theme/metrics";
+import { CARD_RADIUS, MAX_CONTENT_WIDTH } from "@/src/theme/metrics";
 import { ThemeProvider, useTheme } from "@/src/theme/ThemeProvider";
 
 type LanguageGridProps = {
@@ -32,9 +32,10 @@ type LanguageTileProps = { lang: LanguageCode; isSelected: boolean; onPress: () 
 
 function LanguageTile({ lang, isSelected, onPress }: LanguageTileProps): ReactElement {
   const { colors } = useTheme();
+  const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const { name, greeting } = LANGUAGES[lang];
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isWide && styles.wideCell]}>
       <Touchable
         role="radio"
         aria-label={name}
@@ -67,6 +68,7 @@ function LanguageTile({ lang, isSelected, onPress }: LanguageTileProps): ReactEl
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -6 },
   cell: { width: "50%", padding: 6 },
+  wideCell: { width: "33.33%" },
   tile: {
     flexGrow: 1,
     minHeight: 108,

@@ -10,7 +10,7 @@ type LevelListProps = { selectedLevel: Level; onSelect: (level: Level) => void }
 
 export function LevelList({ selectedLevel, onSelect }: LevelListProps): ReactElement {
   return (
-    <RowGroup role="radiogroup" aria-label="Level">
+    <RowGroup role="radiogroup" aria-label="Level" isOutlined>
       {LEVELS.map((level) => (
         <RadioRow
           key={level}

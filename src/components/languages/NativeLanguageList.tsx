@@ -45,7 +45,7 @@ export function NativeLanguageList({
           No language matches. Try its English name, or pick one you read well.
         </Text>
       ) : (
-        <RowGroup role="radiogroup" aria-label="Native language">
+        <RowGroup role="radiogroup" aria-label="Native language" isOutlined>
           {codes.map((code) => {
             const { name, ownName } = NATIVE_LANGUAGES[code];
             return (

@@ -24,17 +24,29 @@ import { ItemMenu } from "./ItemMenu";
 /** Short, so that a video added by the browser extension appears while the learner looks. */
 const POLL_INTERVAL_MS = 5000;
 
-const EMPTY_STATES: Record<ItemKind | "all", { title: string; message: string }> = {
+type EmptyContent = { title: string; message: string; buttonLabel: string };
+
+const EMPTY_STATES: Record<ItemKind | "all", EmptyContent> = {
   all: {
     title: "Your library is empty",
     message: "Bring a video link, a PDF or any text, and tap the words you want to learn.",
+    buttonLabel: "Bring something to study",
   },
   video: {
     title: "No videos yet",
     message: "Paste a YouTube or PeerTube link, and study it line by line.",
+    buttonLabel: "Add a video",
   },
-  pdf: { title: "No PDFs yet", message: "Pick a book or an article, and read it page by page." },
-  text: { title: "No texts yet", message: "Paste a story, an article or a song." },
+  pdf: {
+    title: "No PDFs yet",
+    message: "Pick a book or an article, and read it page by page.",
+    buttonLabel: "Add a PDF",
+  },
+  text: {
+    title: "No texts yet",
+    message: "Paste a story, an article or a song.",
+    buttonLabel: "Add a text",
+  },
 };
 
 export function LibraryScreen(): ReactElement {
@@ -48,17 +60,14 @@ export function LibraryScreen(): ReactElement {
   const items = sortItemsByRecency(allItems).filter(
     ({ kind }) => !selectedKind || kind === selectedKind,
   );
+  const { buttonLabel, ...emptyTexts } = EMPTY_STATES[selectedKind ?? "all"];
+  const openImport = (): void =>
+    navigation.navigate("Import", selectedKind && { kind: selectedKind });
 
   return (
     <Screen>
       <TabHeader title="Library">
-        <Button
-          label="Import"
-          icon="plus"
-          isCompact
-          disabled={!isOnline}
-          onPress={() => navigation.navigate("Import", selectedKind && { kind: selectedKind })}
-        />
+        <Button label="Import" icon="plus" isCompact disabled={!isOnline} onPress={openImport} />
       </TabHeader>
       <View style={styles.controls}>
         <View role="tablist" style={styles.tabs}>
@@ -78,14 +87,22 @@ export function LibraryScreen(): ReactElement {
             />
           ))}
         </View>
-        <OfflineBanner message="Everything here still opens. Importing needs a connection." />
+        <OfflineBanner
+          message={
+            items.length > 0
+              ? "Everything here still opens. Importing needs a connection."
+              : "Importing needs a connection."
+          }
+        />
       </View>
       {items.length === 0 ? (
         <ScrollContent>
           <EmptyState
             icon={selectedKind ? ITEM_KIND_ICONS[selectedKind] : "book-open"}
-            {...EMPTY_STATES[selectedKind ?? "all"]}
-          />
+            {...emptyTexts}
+          >
+            {isOnline && <Button label={buttonLabel} onPress={openImport} />}
+          </EmptyState>
         </ScrollContent>
       ) : (
         // Opening an item reorders the list, and recycled rows would lose their focus order.

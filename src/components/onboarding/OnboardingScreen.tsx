@@ -72,7 +72,7 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <ThemeProvider lang={isLastStep ? targetLang : undefined}>
-      <Screen>
+      <Screen background="card">
         <ProgressHeader stepNumber={stepIndex + 1} stepCount={steps.length}>
           {stepIndex === 0 ? (
             <IconButton

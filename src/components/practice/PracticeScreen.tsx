@@ -13,6 +13,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { TabHeader } from "@/src/components/ui/TabHeader";
+import { Text } from "@/src/components/ui/Text";
 import { useNow } from "@/src/hooks/useNow";
 import { useRecords } from "@/src/hooks/useRecords";
 import { useAppNavigation } from "@/src/navigation/useAppNavigation";
@@ -78,8 +79,16 @@ export function PracticeScreen(): ReactElement {
         </RowGroup>
         <SectionTitle>Words per box</SectionTitle>
         <BarChart bars={boxBars} />
-        <SectionTitle>Reviews this coming week</SectionTitle>
-        <BarChart bars={dayBars} />
+        {words.length === 0 ? (
+          <Text color="muted">
+            Each word you save starts in box 1, and gains a petal whenever you know it.
+          </Text>
+        ) : (
+          <>
+            <SectionTitle>Reviews this coming week</SectionTitle>
+            <BarChart bars={dayBars} />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -4,7 +4,8 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
-import { useTheme } from "@/src/theme/ThemeProvider";
+
+import { BarBackground } from "./BarBackground";
 
 const VERTICAL_PADDING = 12;
 
@@ -14,22 +15,16 @@ type FooterProps = ViewProps & {
 };
 
 /** Holds a screen's main controls above the home indicator, or above the keyboard. */
-export function Footer({ isBar, style, ...props }: FooterProps): ReactElement {
-  const { colors } = useTheme();
+export function Footer({ isBar, style, children, ...props }: FooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = isKeyboardVisible ? VERTICAL_PADDING : Math.max(bottom + 4, SCREEN_MARGIN);
 
   return (
-    <View
-      {...props}
-      style={[
-        styles.footer,
-        { paddingBottom },
-        isBar && { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
-        style,
-      ]}
-    />
+    <View {...props} style={[styles.footer, { paddingBottom }, style]}>
+      {isBar && <BarBackground borderSide="top" />}
+      {children}
+    </View>
   );
 }
 

@@ -15,11 +15,20 @@ import { Divider } from "./Divider";
 
 const DIVIDER_INSET = 16;
 
+type RowGroupProps = Omit<ViewProps, "style"> & {
+  /** Set on a card-coloured surface, such as a sheet, where the group has no edge of its own. */
+  isOutlined?: boolean;
+};
+
 /** A card of rows with dividers between them. */
-export function RowGroup({ children, ...props }: Omit<ViewProps, "style">): ReactElement {
+export function RowGroup({ isOutlined, children, ...props }: RowGroupProps): ReactElement {
+  const { colors } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card {...props} style={styles.group}>
+    <Card
+      {...props}
+      style={[styles.group, { borderColor: colors.line }, isOutlined && styles.outlined]}
+    >
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider inset={DIVIDER_INSET} />}
@@ -52,6 +61,7 @@ export function RowGroupItem({ index, rowCount, children }: RowGroupItemProps): 
 
 const styles = StyleSheet.create({
   group: { padding: 0 },
+  outlined: { borderWidth: 1 },
   item: { overflow: "hidden" },
   firstItem: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   lastItem: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },

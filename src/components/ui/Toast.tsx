@@ -21,7 +21,7 @@ import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_HEIGHT = 68;
+const OFFSET_BELOW_HEADER = 76;
 
 type Toast = { message: string; action?: ToastAction };
 
@@ -83,7 +83,7 @@ export function ToastOutlet(): ReactElement | null {
     toast.action?.onPress();
   };
   return (
-    <View style={[styles.outlet, { top: top + HEADER_HEIGHT }]}>
+    <View style={[styles.outlet, { top: top + OFFSET_BELOW_HEADER }]}>
       <FadeIn
         key={toast.message}
         offsetY={-12}

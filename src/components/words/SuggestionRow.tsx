@@ -38,6 +38,9 @@ export function SuggestionRow({ suggestion, onAccept }: SuggestionRowProps): Rea
           style={styles.shrinkable}
         />
       ) : null}
+      {suggestion.status === "failed" && (
+        <Button label="Try again" variant="text" onPress={suggestion.retry} />
+      )}
       {suggestion.status === "duplicate" && (
         <Button
           label="Open"

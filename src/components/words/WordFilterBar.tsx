@@ -27,7 +27,6 @@ export function WordFilterBar({ words, filter, onChange }: WordFilterBarProps): 
             aria-label={box ? `Box ${box}` : "All boxes"}
             isSelected={filter.box === box}
             onPress={() => onChange({ ...filter, box })}
-            style={styles.box}
           />
         ))}
       </View>
@@ -57,7 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,
   },
-  boxes: { flexGrow: 1, flexDirection: "row", gap: 2 },
-  box: { flexGrow: 1 },
+  boxes: { flexGrow: 1, flexDirection: "row", justifyContent: "space-between", gap: 2 },
   group: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

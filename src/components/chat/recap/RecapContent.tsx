@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { buildRecap } from "@/core/chat/recap";
 import type { Conversation, Message } from "@/core/records/types";
+import { BOX_COUNT } from "@/core/records/word";
 import { formatCount, formatNumber } from "@/core/text/format";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
+import { Petals } from "@/src/components/ui/Petals";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { Text } from "@/src/components/ui/Text";
@@ -43,13 +46,20 @@ export function RecapContent({ conversation, messages }: RecapContentProps): Rea
 
   return (
     <ScrollContent>
-      <Card style={{ backgroundColor: colors.fill }}>
-        <Text variant="title" color="onFill">
-          {`You sent ${formatCount(turnCount, "message")}`}
-        </Text>
-        <Text color="onFill">
-          {`${formatNumber(correctTurnCount)} correct · ${formatNumber(correctedTurnCount)} to learn from`}
-        </Text>
+      <Card style={[styles.summary, { backgroundColor: colors.fill }]}>
+        <View style={styles.texts}>
+          <Text variant="title" color="onFill">
+            {`You sent ${formatCount(turnCount, "message")}`}
+          </Text>
+          <Text color="onFill">
+            {`${formatNumber(correctTurnCount)} correct · ${formatNumber(correctedTurnCount)} to learn from`}
+          </Text>
+        </View>
+        <Petals
+          filledCount={Math.round((correctTurnCount / Math.max(1, turnCount)) * BOX_COUNT)}
+          size={56}
+          color="onFill"
+        />
       </Card>
       {patterns.length > 0 && (
         <>
@@ -65,3 +75,8 @@ export function RecapContent({ conversation, messages }: RecapContentProps): Rea
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: 8 },
+  texts: { flex: 1 },
+});

@@ -79,7 +79,7 @@ export function SetCard({
         />
         <View style={styles.status}>
           <ProgressBar progress={status.progress} label={status.label} style={styles.bar} />
-          <Text variant="captionStrong" color="ink">
+          <Text variant="captionStrong" color="ink" style={styles.statusLabel}>
             {status.label}
           </Text>
         </View>
@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
   row: { paddingRight: 48 },
   status: { flexDirection: "row", alignItems: "center", gap: 12, padding: 16, paddingTop: 0 },
   bar: { flex: 1 },
+  statusLabel: { minWidth: 96, textAlign: "right" },
   deleteButton: { position: "absolute", top: 8, right: 4 },
 });

@@ -39,7 +39,7 @@ export function AppliedGrammar({
         hint={result ? undefined : "Change only what needs changing."}
         lang={lang}
         value={text}
-        readOnly={result !== undefined}
+        result={result}
         multiline
         // Makes Enter submit. react-native-web does not know its successor, `submitBehavior`.
         blurOnSubmit

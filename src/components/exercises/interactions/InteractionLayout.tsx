@@ -19,7 +19,7 @@ export type InteractionProps<T extends ExerciseType> = AnswerProps & { content: 
 
 type InteractionLayoutProps = PropsWithChildren<
   Omit<AnswerProps, "lang"> & {
-    /** What Check submits; empty while incomplete. Omitted when one tap answers the item. */
+    /** What Check submits; empty while incomplete. When omitted, Check is not shown. */
     response?: string;
   }
 >;

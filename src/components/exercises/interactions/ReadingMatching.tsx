@@ -38,7 +38,8 @@ export function ReadingMatching({
 
   return (
     <InteractionLayout
-      response={remainingOptions.length === 0 ? joinMeanings(choices) : ""}
+      // Check appears last, because on a small phone it would hide the remaining options.
+      response={remainingOptions.length === 0 ? joinMeanings(choices) : undefined}
       result={result}
       onSubmit={onSubmit}
     >

@@ -36,7 +36,7 @@ export function StarredRecall({
         label={`The word in ${LANGUAGES[lang].name}`}
         lang={lang}
         value={text}
-        readOnly={result !== undefined}
+        result={result}
         autoFocus
         onChangeText={setText}
         onSubmitEditing={response ? () => onSubmit(response) : undefined}

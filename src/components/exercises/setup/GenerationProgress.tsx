@@ -26,7 +26,7 @@ export function GenerationProgress({ readyCount }: { readyCount: number }): Reac
         <Text variant="label" color="ink">{`${readyCount} of ${ITEMS_PER_SET} ready`}</Text>
       </View>
       <Text color="muted" isCentered style={styles.note}>
-        You don't have to wait here. The set will be in Past exercises, on the Practice tab.
+        You don't have to wait here. You'll find the set in Past exercises.
       </Text>
     </ScrollContent>
   );

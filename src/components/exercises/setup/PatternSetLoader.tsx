@@ -40,7 +40,7 @@ export function PatternSetLoader({ pattern }: { pattern: GrammarPattern }): Reac
         {isOnline && error && (
           <EmptyState
             icon="exclamation-circle"
-            title="No exercises yet"
+            title="That didn't work"
             message={getErrorMessage(error)}
           >
             <Button label="Try again" onPress={clearError} />
