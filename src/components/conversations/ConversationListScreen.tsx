@@ -6,6 +6,7 @@ import type { Conversation } from "@/core/records/types";
 import { Button } from "@/src/components/ui/Button";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { EmptyState } from "@/src/components/ui/EmptyState";
+import { RecycledCell } from "@/src/components/ui/listCells";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { RowGroupItem } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
@@ -56,6 +57,7 @@ export function ConversationListScreen(): ReactElement {
       ) : (
         <FlashList
           data={conversations}
+          CellRendererComponent={RecycledCell}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
             <RowGroupItem index={index} rowCount={records.length}>

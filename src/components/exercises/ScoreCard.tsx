@@ -27,7 +27,7 @@ export function ScoreCard({ attempt }: { attempt: ExerciseAttempt }): ReactEleme
   useAnnouncement(formatScore(attempt));
 
   return (
-    <View aria-live="polite" style={[styles.card, { backgroundColor: colors.fill }]}>
+    <View role="alert" aria-live="polite" style={[styles.card, { backgroundColor: colors.fill }]}>
       <Petals filledCount={Math.floor(correctRatio * BOX_COUNT)} size={80} color="onFill" />
       <Text variant="display" role="heading" color="onFill" isCentered style={styles.score}>
         {formatScore(attempt)}

@@ -72,7 +72,8 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <ThemeProvider lang={isLastStep ? targetLang : undefined}>
-      <Screen background="card">
+      {/* The key starts each step at the top, with the keyboard focus on its heading. */}
+      <Screen key={stepIndex} background="card">
         <ProgressHeader stepNumber={stepIndex + 1} stepCount={steps.length}>
           {stepIndex === 0 ? (
             <IconButton
@@ -90,7 +91,7 @@ export function OnboardingScreen(): ReactElement {
             />
           )}
         </ProgressHeader>
-        <ScrollContent key={stepIndex}>
+        <ScrollContent>
           <Text variant="display" role="heading">
             {step.title}
           </Text>

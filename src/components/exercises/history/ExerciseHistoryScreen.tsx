@@ -8,6 +8,7 @@ import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Header } from "@/src/components/ui/Header";
 import { IconButton } from "@/src/components/ui/IconButton";
+import { RecycledCell } from "@/src/components/ui/listCells";
 import { Screen } from "@/src/components/ui/Screen";
 import { useRecords } from "@/src/hooks/useRecords";
 import { useWrite } from "@/src/hooks/useWrite";
@@ -47,6 +48,7 @@ export function ExerciseHistoryScreen(): ReactElement {
       ) : (
         <FlashList
           data={sets}
+          CellRendererComponent={RecycledCell}
           keyExtractor={(set) => set.id}
           renderItem={({ item: set }) => (
             <ThemeProvider lang={set.lang}>

@@ -14,6 +14,7 @@ import { createMatchSnippet } from "@/core/reader/snippets";
 import type { TextPage } from "@/core/records/types";
 import { formatCount } from "@/core/text/format";
 import { Button } from "@/src/components/ui/Button";
+import { RecycledCell } from "@/src/components/ui/listCells";
 import { SheetPanel } from "@/src/components/ui/SheetPanel";
 import { Text } from "@/src/components/ui/Text";
 import { TextField } from "@/src/components/ui/TextField";
@@ -84,6 +85,7 @@ export function SearchPanel({
       <FlashList
         key={searchedQuery}
         data={matches}
+        CellRendererComponent={RecycledCell}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}
         renderItem={({ item }) => <MatchRow match={item} lang={lang} onSelect={onSelect} />}
