@@ -54,10 +54,11 @@ const STARRED_TERMS = [
   "猫",
 ];
 const LAPSED_TERMS = ["apagado", "esquina", "cuchara", "prisa", "huele", "acordarse"];
+const DAYS_PER_LAPSE = 7;
 // prettier-ignore
 const DUE_TERMS = [
   "muelle", "oxidada", "bolsillo", "niebla", "esquina", "faro", "tormenta", "costumbre", "prisa",
-  "noticia", "elegir", "acordarse", "temprano", "mediodía",
+  "noticia", "elegir", "acordarse", "temprano", "mediodía", "tarta", "cocinar",
 ];
 
 type WordSource = {
@@ -84,7 +85,7 @@ function createReviewHistory(
     reviews: box - 1 + lapses,
     score: calculateScore(box, lapses),
     due_at: dueAt,
-    created_at: dueAt - scheduledDays * millisecondsInDay,
+    created_at: dueAt - (scheduledDays + lapses * DAYS_PER_LAPSE) * millisecondsInDay,
   };
 }
 

@@ -9,7 +9,6 @@ import { HeaderBar } from "@/src/components/ui/HeaderBar";
 import { OfflineBanner } from "@/src/components/ui/OfflineBanner";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
-import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useServices } from "@/src/hooks/useServices";
 import type { ScreenProps } from "@/src/navigation/routes";
 
@@ -20,7 +19,6 @@ import { Wordmark } from "./Wordmark";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { auth } = useServices();
-  const isOnline = useIsOnline();
   const { form, submitForm, isSubmitting, formError } = useAuthForm(
     passwordSignInSchema,
     { email: "", password: "" },
@@ -52,7 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
           onSubmitEditing={() => form.setFocus("password")}
         />
         <PasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
-        {isOnline && <ErrorBanner error={formError ?? codeRequest.error} />}
+        <ErrorBanner error={formError ?? codeRequest.error} />
         <Button
           label="Sign in"
           isLoading={isSubmitting}

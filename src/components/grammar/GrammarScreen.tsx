@@ -44,7 +44,7 @@ export function GrammarScreen(): ReactElement {
             />
           </EmptyState>
         ) : (
-          <Text color="muted">From your conversations, weakest first.</Text>
+          <Text color="muted">From your chats, weakest first.</Text>
         )}
         {sections.map((section) => (
           <ThemeProvider key={section.lang} lang={section.lang}>

@@ -51,7 +51,7 @@ export function RecapContent({ conversation, messages }: RecapContentProps): Rea
           <Text variant="title" color="onFill">
             {`You sent ${formatCount(turnCount, "message")}`}
           </Text>
-          <Text color="onFill">
+          <Text variant="caption" color="onFill">
             {`${formatNumber(correctTurnCount)} correct · ${formatNumber(correctedTurnCount)} to learn from`}
           </Text>
         </View>
