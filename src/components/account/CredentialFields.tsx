@@ -17,8 +17,6 @@ const VERBATIM_INPUT_PROPS = {
   autoCorrect: false,
   returnKeyType: "go",
   submitBehavior: "submit",
-  // react-native-web does not know `submitBehavior`, and would drop the focus after a failure.
-  blurOnSubmit: false,
 } satisfies Partial<TextFieldProps>;
 
 export function EmailField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
