@@ -28,6 +28,11 @@ function getSearchText(word: Word): string {
   return searchText;
 }
 
+/** Optional: `searchWords` folds any word that is not cached yet. */
+export function cacheSearchTexts(words: readonly Word[]): void {
+  words.forEach(getSearchText);
+}
+
 /** An array scan is several times faster than one `searchTextByWord` look-up per word. */
 function getSearchTexts(words: readonly Word[]): string[] {
   const searchTexts = searchTextsByList.get(words) ?? words.map(getSearchText);

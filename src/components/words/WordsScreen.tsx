@@ -16,12 +16,14 @@ import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { ExportButton } from "./ExportButton";
 import { useFilteredWords } from "./useFilteredWords";
+import { useSearchWarmUp } from "./useSearchWarmUp";
 import { WordFilterBar } from "./WordFilterBar";
 import { WordList } from "./WordList";
 
 export function WordsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const words = useRecords("words");
+  useSearchWarmUp(words);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(EMPTY_WORD_FILTER);
 
