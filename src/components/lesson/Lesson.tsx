@@ -5,6 +5,7 @@ import type { LibraryItem, TranscriptCue } from "@/core/records/types";
 import { useWordSelection } from "@/src/components/text/useWordSelection";
 import { WordSheet } from "@/src/components/text/WordSheet";
 import { Footer } from "@/src/components/ui/Footer";
+import { useIsShortWindow } from "@/src/components/ui/useIsShortWindow";
 import { useReadingOrder } from "@/src/components/ui/useReadingOrder";
 
 import { StudyControls } from "./controls/StudyControls";
@@ -31,6 +32,8 @@ export function Lesson({ item, cues, startMs }: LessonProps): ReactElement {
   const bodyRef = useRef<View>(null);
   // After the controls, so that Tab does not have to pass through every cue to reach them.
   useReadingOrder(bodyRef, 1);
+  // On a small phone, the video and the word sheet would leave no room for the tapped line.
+  const isVideoCollapsed = useIsShortWindow() && !isSideBySide && sheetHeight > 0;
 
   const toggleText = (): void => {
     setIsTextHidden(!isTextHidden);
@@ -41,7 +44,7 @@ export function Lesson({ item, cues, startMs }: LessonProps): ReactElement {
     <>
       <LessonHeader title={item.title} lang={item.lang} controller={controller} />
       <View ref={bodyRef} style={[styles.body, isSideBySide && styles.sideBySide]}>
-        <View style={isSideBySide && styles.videoColumn}>
+        <View style={[isSideBySide && styles.videoColumn, isVideoCollapsed && styles.collapsed]}>
           <VideoPane
             playbackJson={item.playback}
             sourceUrl={item.source_url}
@@ -83,5 +86,6 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
   videoColumn: { flex: 1, justifyContent: "center" },
+  collapsed: { height: 0, overflow: "hidden" },
   footer: { gap: 8, paddingHorizontal: 12, paddingTop: 8 },
 });

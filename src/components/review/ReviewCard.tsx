@@ -8,6 +8,7 @@ import { Petals } from "@/src/components/ui/Petals";
 import { SpeakButton } from "@/src/components/ui/SpeakButton";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
+import { useIsShortWindow } from "@/src/components/ui/useIsShortWindow";
 import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
 import { ANIMATION_DURATION_MS, SHEET_RADIUS } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/ThemeProvider";
@@ -28,6 +29,7 @@ const FLIP_ANIMATION: CSSAnimationProperties = {
 export function ReviewCard({ word }: { word: Word }): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isShortWindow = useIsShortWindow();
   const [isFlipped, setIsFlipped] = useState(false);
   const flipCard = (): void => setIsFlipped(true);
 
@@ -43,8 +45,13 @@ export function ReviewCard({ word }: { word: Word }): ReactElement {
       ]}
     >
       {/* A larger touch target. Keyboards and screen readers use the button inside. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={flipCard} style={styles.face}>
-        <Petals filledCount={word.box} size={44} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={flipCard}
+        style={[styles.face, isShortWindow && styles.compactFace]}
+      >
+        <Petals filledCount={word.box} size={isShortWindow ? 28 : 44} />
         <Text
           variant="term"
           role="heading"
@@ -80,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 32,
   },
+  compactFace: { minHeight: 320, gap: 2, paddingVertical: 12 },
   largeTerm: { fontSize: 40, lineHeight: 56 },
   flipButton: { marginTop: 24 },
 });

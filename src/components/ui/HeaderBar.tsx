@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTheme } from "@/src/theme/ThemeProvider";
+import { BarBackground } from "./BarBackground";
 
 type HeaderBarProps = ViewProps & {
   /** Draws the header on the card colour. */
@@ -10,19 +10,13 @@ type HeaderBarProps = ViewProps & {
 };
 
 /** A row below the status bar, from which every header is built. */
-export function HeaderBar({ isBar, style, ...props }: HeaderBarProps): ReactElement {
-  const { colors } = useTheme();
+export function HeaderBar({ isBar, style, children, ...props }: HeaderBarProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View
-      {...props}
-      style={[
-        styles.bar,
-        { paddingTop: Math.max(top + 4, 16) },
-        isBar && { backgroundColor: colors.card },
-        style,
-      ]}
-    />
+    <View {...props} style={[styles.bar, { paddingTop: Math.max(top + 4, 16) }, style]}>
+      {isBar && <BarBackground borderSide="bottom" />}
+      {children}
+    </View>
   );
 }
 

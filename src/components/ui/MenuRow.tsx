@@ -21,6 +21,7 @@ export function MenuRow({
   isDisabled,
   onPress,
 }: MenuAction): ReactElement {
+  const enabledColor = isDestructive ? "bad" : "ink";
   return (
     <ListRow
       title={label}
@@ -29,7 +30,7 @@ export function MenuRow({
       disabled={isDisabled}
       leading={
         <View style={styles.icon}>
-          <Icon name={icon} size={18} color={isDestructive ? "bad" : "ink"} />
+          <Icon name={icon} size={18} color={isDisabled ? "muted" : enabledColor} />
         </View>
       }
       onPress={onPress}

@@ -63,9 +63,13 @@ export function PageScroller({
   useEffect(() => {
     const start = selectedStart ?? highlightedStart;
     if (start === undefined) return;
-    scrollerRef.current
-      ?.querySelector(`[data-start="${start}"]`)
-      ?.scrollIntoView({ block: start === selectedStart ? "nearest" : "start", inline: "nearest" });
+    const element = scrollerRef.current?.querySelector(`[data-start="${start}"]`);
+    // The box of a word that wraps spans the whole column, for which "nearest" does not scroll.
+    const isWrapped = (element?.getClientRects().length ?? 0) > 1;
+    element?.scrollIntoView({
+      block: start === selectedStart ? "nearest" : "start",
+      inline: isWrapped ? "end" : "nearest",
+    });
   }, [selectedStart, highlightedStart, coveredHeight]);
 
   const scrollerStyle: CSSProperties = {
