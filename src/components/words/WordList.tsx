@@ -9,7 +9,8 @@ import { SCREEN_MARGIN } from "@/src/theme/metrics";
 
 import { WordRow } from "./WordRow";
 
-const FIRST_SCREEN_ROW_COUNT = 9;
+/** The rows that fit above the on-screen keyboard. A keystroke waits for these only. */
+const PRIORITY_ROW_COUNT = 5;
 
 type WordListProps = {
   words: Word[];
@@ -34,11 +35,7 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
       keyExtractor={(_word, index) => String(index)}
       renderItem={({ item, index }) => (
         <RowGroupItem index={index} rowCount={words.length}>
-          {index < FIRST_SCREEN_ROW_COUNT ? (
-            <WordRow word={item} />
-          ) : (
-            <DeferredWordRow word={item} />
-          )}
+          {index < PRIORITY_ROW_COUNT ? <WordRow word={item} /> : <DeferredWordRow word={item} />}
         </RowGroupItem>
       )}
       ListEmptyComponent={
@@ -50,6 +47,8 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
           <Button label="Show all words" variant="secondary" onPress={onShowAll} />
         </EmptyState>
       }
+      initialNumToRender={PRIORITY_ROW_COUNT}
+      updateCellsBatchingPeriod={0}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -57,7 +56,6 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
   );
 }
 
-/** Updates after the rows above it, so that a keystroke waits only for the rows in view. */
 function DeferredWordRow({ word }: { word: Word }): ReactElement {
   return <WordRow word={useDeferredValue(word)} />;
 }
