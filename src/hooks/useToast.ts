@@ -3,7 +3,8 @@ import { createContext, use } from "react";
 export type ToastAction = { label: string; onPress: () => void };
 
 export type ToastControls = {
-  showToast: (message: string, action?: ToastAction) => void;
+  /** Returns a function that dismisses this toast early. */
+  showToast: (message: string, action?: ToastAction) => () => void;
   /** Shows the learner-facing message for any thrown value. */
   showError: (error: unknown) => void;
 };

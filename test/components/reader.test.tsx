@@ -124,6 +124,16 @@ test("font size changes neither page, bookmark nor progress", async () => {
   expect(getItem()).toMatchObject(position);
 });
 
+test("the offer to add a note ends when the reader closes", async () => {
+  await openDocument(PAGE_TEXTS);
+  await pressElement(screen.getByLabelText("Add bookmark"));
+  expect(screen.getByText("Add note")).toBeOnTheScreen();
+
+  await pressElement(screen.getByLabelText("Back"));
+
+  expect(screen.queryByText("Add note")).not.toBeOnTheScreen();
+});
+
 describe("a bookmark with a note", () => {
   beforeEach(async () => {
     await openDocument(PAGE_TEXTS);

@@ -45,7 +45,12 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [toast]);
 
   const [controls] = useState<ToastControls>(() => ({
-    showToast: (message, action) => setToast({ message, action }),
+    showToast: (message, action) => {
+      const newToast = { message, action };
+      setToast(newToast);
+      return () =>
+        setToast((currentToast) => (currentToast === newToast ? undefined : currentToast));
+    },
     showError: (error) => setToast({ message: getErrorMessage(error) }),
   }));
 

@@ -29,7 +29,7 @@ export function RecordingButton({ recordingName }: { recordingName: string }): R
 
   const playRecording = async (): Promise<void> => {
     const uri = await getRecordingUri(store, recordingName);
-    if (!uri) return showToast("This recording isn't on this device.");
+    if (!uri) return void showToast("This recording isn't on this device.");
     await Promise.all([stopSpeech(), initializeAudioMode()]);
     setPlayingUri(uri);
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 
 import { IconButton } from "@/src/components/ui/IconButton";
 import { ModalOverlay } from "@/src/components/ui/ModalOverlay";
@@ -16,11 +16,15 @@ export function BookmarkButton({ itemId, pageNumber }: BookmarkButtonProps): Rea
   const bookmark = bookmarks.find(({ page_no }) => page_no === pageNumber);
   const editedBookmark = bookmarks.find(({ page_no }) => page_no === editedPageNumber);
 
+  // The toast's action opens this component's sheet, so the toast must not outlive it.
+  const dismissToastRef = useRef<() => void>(undefined);
+  useEffect(() => () => dismissToastRef.current?.(), []);
+
   const closeNote = (): void => setEditedPageNumber(undefined);
   const bookmarkPage = async (): Promise<void> => {
     const isAdded = await addBookmark(pageNumber);
     if (!isAdded) return;
-    showToast("Bookmark added", {
+    dismissToastRef.current = showToast("Bookmark added", {
       label: "Add note",
       onPress: () => setEditedPageNumber(pageNumber),
     });
