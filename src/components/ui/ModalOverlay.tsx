@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { Column } from "./Column";
@@ -44,7 +45,10 @@ export function ModalOverlay({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.passThrough]}>
-          <Column onAccessibilityEscape={onClose} style={{ justifyContent, paddingTop: top + 24 }}>
+          <Column
+            onAccessibilityEscape={onClose}
+            style={{ justifyContent, paddingTop: top + MIN_TOUCH_SIZE }}
+          >
             {children}
           </Column>
         </KeyboardAvoidingView>
