@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
@@ -36,8 +36,13 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
   const savedWord = useRecord("words", wordId);
   const lookup = useSelectedMeaning(selectedWord, savedWord);
   const meaning = lookup.status === "found" ? lookup.meaning : undefined;
-  const [translatedSentence, setTranslatedSentence] = useState<string | null>(null);
-  const isSentenceShown = translatedSentence === example;
+  // The translation stays open for the other words of its sentence, but they start at their heading.
+  const [translationRequest, setTranslationRequest] = useState<SelectedWord | null>(null);
+  const isSentenceShown = translationRequest?.example === example;
+  const shouldScrollToSentence = isSentenceShown && translationRequest.wordId === wordId;
+  useEffect(() => {
+    if (isSentenceShown && !shouldScrollToSentence) scrollView.current?.scrollTo({ y: 0 });
+  }, [isSentenceShown, shouldScrollToSentence, wordId]);
 
   const openEditor = (): void => {
     selection.keepWord();
@@ -55,7 +60,7 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
           icon="language"
           variant="secondary"
           isCompact
-          onPress={() => setTranslatedSentence(isSentenceShown ? null : example)}
+          onPress={() => setTranslationRequest(isSentenceShown ? null : selectedWord)}
           style={styles.translateButton}
         />
         <IconButton icon="times" label="Close" isTinted onPress={() => selection.clear()} />
@@ -68,7 +73,7 @@ export function WordSheetContent({ selection, selectedWord }: WordSheetContentPr
       <ScrollView
         ref={scrollView}
         contentContainerStyle={styles.details}
-        onContentSizeChange={() => isSentenceShown && scrollView.current?.scrollToEnd()}
+        onContentSizeChange={() => shouldScrollToSentence && scrollView.current?.scrollToEnd()}
       >
         <TermHeading
           ref={heading}
