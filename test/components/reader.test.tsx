@@ -26,6 +26,14 @@ describe("a page turn", () => {
     expect(getItem()).toMatchObject({ current_page: 2, progress: 0.5 });
   });
 
+  test("hides the previous page", async () => {
+    await openDocument(PAGE_TEXTS);
+
+    await pressElement(screen.getByLabelText("Next page"));
+
+    expect(screen.getByText("Llovía", { includeHiddenElements: true })).not.toBeVisible();
+  });
+
   test("counts for the streak", async () => {
     const { store } = await openDocument(PAGE_TEXTS);
     expect(store.getRecords("profiles")).toMatchObject([{ streak: 0 }]);

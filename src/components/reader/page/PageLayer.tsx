@@ -1,5 +1,5 @@
 import { useDeferredValue, type PropsWithChildren, type ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import type { Side } from "@/core/reader/position";
@@ -15,18 +15,20 @@ export function PageLayer({ isVisible, entrySide, children }: PageLayerProps): R
   const isInert = useDeferredValue(!isVisible);
 
   return (
-    <Animated.View
+    <View
       testID={isVisible ? "reader-page" : undefined}
       aria-hidden={!isVisible}
       {...(Platform.OS === "web" && { inert: isInert })}
-      style={[StyleSheet.absoluteFill, isVisible ? [styles.visible, animation] : styles.hidden]}
+      style={[StyleSheet.absoluteFill, isVisible ? styles.visible : styles.hidden]}
     >
-      {children}
-    </Animated.View>
+      {/* A separate view, because on Android removing a running fade resets `opacity` to 1. */}
+      <Animated.View style={[styles.content, isVisible && animation]}>{children}</Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   visible: { zIndex: 1 },
   hidden: { opacity: 0 },
+  content: { flex: 1 },
 });
