@@ -37,11 +37,14 @@ type PetalsProps = { filledCount: number; size: number; color?: ColorName };
 export function Petals({ filledCount, size, color = "graphic" }: PetalsProps): ReactElement {
   const { colors } = useTheme();
   const emptyColor = color === "onFill" ? colors.lineOnFill : colors.line;
+  const filledPath = PETAL_PATHS.slice(0, filledCount).join("");
+  const unfilledPath = PETAL_PATHS.slice(filledCount).join("");
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        <Path d={PETAL_PATHS.slice(0, filledCount).join("")} fill={colors[color]} />
-        <Path d={PETAL_PATHS.slice(filledCount).join("")} fill={emptyColor} />
+        {/* On iOS, an empty path gives its view a frame with an infinite origin. */}
+        {filledPath ? <Path d={filledPath} fill={colors[color]} /> : null}
+        {unfilledPath ? <Path d={unfilledPath} fill={emptyColor} /> : null}
       </Svg>
     </View>
   );
