@@ -1,3 +1,4 @@
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -13,6 +14,9 @@ import { SystemThemeProvider } from "@/src/theme/ThemeProvider";
 
 import { AuthGate } from "./AuthGate";
 import { NetworkProvider } from "./NetworkProvider";
+
+// This must precede the first render, and `AuthGate`'s module is evaluated only during it.
+void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: AppServices }): ReactElement {
   return (

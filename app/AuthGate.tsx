@@ -14,9 +14,7 @@ import { SessionProvider } from "./SessionProvider";
 import { SignedInApp } from "./SignedInApp";
 import { StackNavigator } from "./StackNavigator";
 
-void SplashScreen.preventAutoHideAsync();
-
-/** Holds the splash screen until fonts and the stored sign-in are loaded, then picks the flow. */
+/** Hides the splash screen once fonts and the stored sign-in are loaded, and picks the flow. */
 export function AuthGate(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...FontAwesome5.font });
   const userId = useSignedInUserId();
