@@ -43,7 +43,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<"Import">): Reac
     // Read now, because the text can be typed while a video or a PDF is importing.
     if (!hasContent(textForm.getValues("text"))) return leaveScreen();
     setSelectedKind("text");
-    showToast("Added to your library. The text you typed is still here.");
+    showToast("It's in your library. The text you typed is still here.");
   };
 
   const formProps = { lang, languageField: <LanguageField value={lang} onChange={setLang} /> };
