@@ -41,6 +41,11 @@ describe("transcribe", () => {
     ]);
   });
 
+  it("accepts the `duration_ms` that release 1.0.0 sends", async () => {
+    await callTranscribe({ duration_ms: 1000 });
+    expect(speech.requests).toHaveLength(1);
+  });
+
   it.each([
     ["audio/mp4", "m4a"],
     ["audio/webm;codecs=opus", "webm"],
