@@ -62,7 +62,7 @@ function createTombstone(record: StoredRecord, change: Change): StoredRecord {
 
 /**
  * A deletion can overtake the create of a function that is still running, so it leaves a tombstone.
- * That of a child cannot, because it lacks the foreign key.
+ * A child record gets none, because its tombstone needs the foreign key, which `change` lacks.
  */
 function deleteMissingRecord(change: Change, userId: string): StoredRecord | undefined {
   const isConditional = Object.keys(change.fields).length > 0;

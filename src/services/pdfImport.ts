@@ -84,7 +84,7 @@ function startProcessing(
   });
 }
 
-/** Either request deletes the item. That in the outbox also survives a restart while offline. */
+/** Both the outbox entry and the call delete the item. Only the outbox entry survives a restart. */
 async function discardImport({ api, store }: Dependencies, itemId: string): Promise<void> {
   await Promise.allSettled([
     store.write((transaction) => transaction.delete("libraryItems", itemId)),

@@ -35,7 +35,9 @@ async function pushDeletions(collection, ids) {
 }
 
 test("turns that are deleted in one push are each subtracted once", async () => {
-  const [firstId, secondId] = [await sendTurn(), await sendTurn(), await sendTurn()];
+  const firstId = await sendTurn();
+  const secondId = await sendTurn();
+  await sendTurn();
 
   await pushDeletions("messages", [firstId, secondId, secondId]);
 
@@ -43,7 +45,8 @@ test("turns that are deleted in one push are each subtracted once", async () => 
 });
 
 test("a turn that two devices delete is subtracted once", async () => {
-  const [turnId] = [await sendTurn(), await sendTurn()];
+  const turnId = await sendTurn();
+  await sendTurn();
 
   await pushDeletions("messages", [turnId]);
   await pushDeletions("messages", [turnId]);

@@ -73,7 +73,10 @@ export function useVoiceInput({ onRecorded, onStartFailed }: VoiceInputOptions):
   const finishRecording = async (): Promise<void> => {
     if (!activeRecording.current) return;
     const recording = await stopRecorder(activeRecording.current);
-    if (!recording) return void showToast(RECORDER_FAILURE_MESSAGE);
+    if (!recording) {
+      showToast(RECORDER_FAILURE_MESSAGE);
+      return;
+    }
 
     const defect = findRecordingDefect(recording);
     if (!defect) return onRecorded(recording);

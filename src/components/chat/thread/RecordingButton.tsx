@@ -29,7 +29,10 @@ export function RecordingButton({ recordingName }: { recordingName: string }): R
 
   const playRecording = async (): Promise<void> => {
     const uri = await getRecordingUri(store, recordingName);
-    if (!uri) return void showToast("This recording isn't on this device.");
+    if (!uri) {
+      showToast("This recording isn't on this device.");
+      return;
+    }
     await Promise.all([stopSpeech(), initializeAudioMode()]);
     setPlayingUri(uri);
   };
