@@ -37,6 +37,17 @@ test("an incorrect answer is explained, and the word is unchanged", async ({ pag
   expect(await learner.getRecords("words")).toMatchObject([{ box: 2, lapses: 0 }]);
 });
 
+test("the chosen option stays above the feedback on a small phone", async ({ page, learner }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const [item] = await openSetForWord(page, learner, ["reading_comp"]);
+  const lastOption = page.getByRole("button", { name: item.content.options.at(-1) });
+
+  await lastOption.click();
+
+  await expect(getFeedback(page)).toBeVisible();
+  await expect(lastOption).toBeInViewport({ ratio: 1 });
+});
+
 test("a typed answer without its accent is accepted and pointed out", async ({ page, learner }) => {
   await openSetForWord(page, learner, ["starred"], "árbol");
 

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { ItemContent } from "@/core/exercises/items";
 import type { LanguageCode } from "@/core/languages";
@@ -7,6 +8,8 @@ import { Button } from "@/src/components/ui/Button";
 import { Footer } from "@/src/components/ui/Footer";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import type { GradedResponse } from "@/src/services/exerciseProgress";
+
+import { ResponseRefContext, useResponseScroll } from "./useResponseScroll";
 
 export type AnswerProps = {
   lang: LanguageCode;
@@ -30,10 +33,15 @@ export function InteractionLayout({
   onSubmit,
   children,
 }: InteractionLayoutProps): ReactElement {
+  const { contentRef, responseRef, scrollViewProps } = useResponseScroll();
   return (
     <>
       {/* An answered item has no enabled control, so the area itself must take focus to scroll. */}
-      <ScrollContent tabIndex={result ? 0 : undefined}>{children}</ScrollContent>
+      <ScrollContent {...scrollViewProps} tabIndex={result ? 0 : undefined}>
+        <View ref={contentRef} style={styles.content}>
+          <ResponseRefContext value={responseRef}>{children}</ResponseRefContext>
+        </View>
+      </ScrollContent>
       {!result && response !== undefined && (
         <Footer isBar>
           <Button label="Check" disabled={!response} onPress={() => onSubmit(response)} />
@@ -42,3 +50,7 @@ export function InteractionLayout({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12 },
+});

@@ -1,4 +1,5 @@
-import { Fragment, type ReactElement } from "react";
+import { Fragment, use, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { Divider } from "@/src/components/ui/Divider";
 import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
@@ -6,6 +7,7 @@ import { useKeyboardShortcuts } from "@/src/hooks/useKeyboardShortcuts";
 import { AnswerOption } from "./AnswerOption";
 import type { AnswerProps } from "./InteractionLayout";
 import type { OptionState } from "./optionAppearances";
+import { ResponseRefContext } from "./useResponseScroll";
 
 type OptionListProps = AnswerProps & {
   content: { options: string[]; answer: string };
@@ -21,6 +23,7 @@ export function OptionList({
   result,
   onSubmit,
 }: OptionListProps): ReactElement[] {
+  const responseRef = use(ResponseRefContext);
   useKeyboardShortcuts(
     Object.fromEntries(options.map((option, index) => [index + 1, () => onSubmit(option)])),
   );
@@ -33,15 +36,17 @@ export function OptionList({
   return options.map((option, index) => (
     <Fragment key={option}>
       {isDocument && index > 0 && <Divider inset={12} />}
-      <AnswerOption
-        text={option}
-        lang={lang}
-        state={getOptionState(option)}
-        variant={isDocument ? "reading" : "label"}
-        isFlat={isDocument}
-        disabled={result !== undefined}
-        onPress={() => onSubmit(option)}
-      />
+      <View ref={option === result?.response ? responseRef : undefined} collapsable={false}>
+        <AnswerOption
+          text={option}
+          lang={lang}
+          state={getOptionState(option)}
+          variant={isDocument ? "reading" : "label"}
+          isFlat={isDocument}
+          disabled={result !== undefined}
+          onPress={() => onSubmit(option)}
+        />
+      </View>
     </Fragment>
   ));
 }
