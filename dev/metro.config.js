@@ -1,8 +1,14 @@
+const path = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const releaseConfig = require("../metro.config");
 
+const SOURCE_DIRECTORIES = ["app", "assets", "core", "src"];
+
 const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
+// Expo watches only the workspaces, so it would serve stale code after an edit outside dev/.
+config.watchFolders.push(...SOURCE_DIRECTORIES.map((name) => path.join(__dirname, "..", name)));
 
 module.exports = config;
