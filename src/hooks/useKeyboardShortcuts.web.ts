@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffectEvent, useLayoutEffect } from "react";
 
 import type { KeyboardShortcuts } from "./useKeyboardShortcuts";
 
@@ -21,7 +21,8 @@ export function useKeyboardShortcuts(shortcuts: KeyboardShortcuts): void {
     if (!event.repeat) shortcut();
   });
 
-  useEffect(() => {
+  // A layout effect, so that a key pressed as soon as the control is on screen is not lost.
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent): void => handleKeyDown(event);
     document.addEventListener("keydown", listener);
     return () => document.removeEventListener("keydown", listener);
