@@ -11,7 +11,7 @@ function findExecutable(names) {
   return executablePath;
 }
 
-/** The whole browser, which the microphone, the extension and the benchmark need. */
+/** The whole browser, which the extension, a denied permission and the benchmark need. */
 export const FULL_BROWSER_OPTIONS = {
   executablePath: findExecutable(CHROMIUM_NAMES),
   args: [
@@ -31,4 +31,11 @@ export const FULL_BROWSER_OPTIONS = {
 export const LAUNCH_OPTIONS = {
   ...FULL_BROWSER_OPTIONS,
   executablePath: findExecutable(["chromium-headless-shell", ...CHROMIUM_NAMES]),
+  args: [
+    ...FULL_BROWSER_OPTIONS.args,
+    // The shell has no permission prompt, and would refuse the microphone.
+    "--use-fake-ui-for-media-stream",
+    // A test's page closes before optimized code repays its compilation.
+    "--js-flags=--disable-optimizing-compilers",
+  ],
 };

@@ -1,5 +1,4 @@
 import { SPEECH_FAULTS, startSpeechServer } from "@/test/doubles/speechServer";
-import { FULL_BROWSER_OPTIONS } from "@/test/harness/browser";
 
 import { test as base, expect, getButton, routeToReleaseFunctions } from "../support/app";
 import { getPartnerTexts, openConversation, sendVoiceMessage } from "../support/chat";
@@ -15,7 +14,7 @@ const test = base.extend({
   },
 });
 
-test.use({ launchOptions: FULL_BROWSER_OPTIONS, permissions: ["microphone"] });
+test.use({ permissions: ["microphone"] });
 
 test("the speech server gets the audio, its file name and the language", async ({
   page,

@@ -1,5 +1,4 @@
 import { installBrowserSpeech } from "@/test/doubles/browserSpeech";
-import { FULL_BROWSER_OPTIONS } from "@/test/harness/browser";
 
 import { expect, getButton, test } from "../support/app";
 import {
@@ -13,7 +12,6 @@ import {
 } from "../support/chat";
 
 test.use({
-  launchOptions: FULL_BROWSER_OPTIONS,
   permissions: ["microphone"],
   profile: { tts_rate: 1.2 },
 });
