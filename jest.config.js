@@ -1,4 +1,6 @@
 const ESM_PACKAGES = "firebase|@firebase|uuid|p-queue|p-timeout|@shopify/flash-list";
+/** Large files that Node runs as they are, and that take Babel seconds each. */
+const COMMONJS_BUNDLE_PATTERNS = ["/Renderer/implementations/", "/@firebase/auth/dist/rn/"];
 
 /** Runs the component tests under a phone preset, so that the native files are the ones loaded. */
 function createProject(platform) {
@@ -32,6 +34,7 @@ function createProject(platform) {
     transformIgnorePatterns: [
       nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,
+      ...COMMONJS_BUNDLE_PATTERNS,
     ],
   };
 }

@@ -9,7 +9,8 @@ export default defineConfig({
   testDir: "test/e2e",
   tsconfig: "tsconfig.json",
   fullyParallel: true,
-  workers: 2,
+  // More than two, even on two cores, because a test also waits for timers and servers.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",
