@@ -60,7 +60,7 @@ test("deleting an item removes its pages and bookmarks, and keeps its words", as
 
   await expect(page.getByText("Your library is empty")).toBeVisible();
   await expect.poll(() => learner.getRecords("textPages")).toEqual([]);
-  expect(await learner.getRecords("bookmarks")).toEqual([]);
+  await expect.poll(() => learner.getRecords("bookmarks")).toEqual([]);
   expect(await learner.getRecords("words")).toHaveLength(1);
 });
 

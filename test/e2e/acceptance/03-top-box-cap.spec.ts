@@ -12,5 +12,5 @@ test("Acceptance 3: Top box cap", async ({ page, learner }) => {
   await getAnswerButton(page, "Knew in 16 days").click();
 
   const word = await waitForReviewedWord(learner);
-  expect(word).toMatchObject({ box: 5, due_at: word.updated_at + 16 * DAY_MS });
+  expect(word).toMatchObject({ box: 5, due_at: word.field_times.due_at + 16 * DAY_MS });
 });
