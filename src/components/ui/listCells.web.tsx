@@ -18,7 +18,5 @@ export function RecycledCell({ index, ref, ...props }: CellProps): ReactElement 
 
 /** A `CellRendererComponent` for an inverted `FlatList`, whose DOM order is bottom to top. */
 export function InvertedCell({ index, ...props }: CellProps): ReactElement {
-  const viewRef = useRef<View>(null);
-  useReadingOrder(viewRef, MAX_ORDER - index);
-  return <View {...props} ref={viewRef} />;
+  return <RecycledCell {...props} index={MAX_ORDER - index} />;
 }
