@@ -57,12 +57,16 @@ export function searchWords(words: Word[], query: string): Word[] {
   const key = foldSpellingVariants(toUnspacedKey(cleanTerm(query)));
   if (!key) return words;
 
-  const patterns = [`\n${key}\n`, `\n${key}`, key];
-  const groups: Word[][] = patterns.map(() => []);
+  const prefixPattern = `\n${key}`;
+  const exactPattern = `\n${key}\n`;
+  const exactMatches: Word[] = [];
+  const prefixMatches: Word[] = [];
+  const otherMatches: Word[] = [];
   getSearchTexts(words).forEach((searchText, index) => {
     if (!searchText.includes(key)) return;
-    groups[patterns.findIndex((pattern) => searchText.includes(pattern))].push(words[index]);
+    if (!searchText.includes(prefixPattern)) otherMatches.push(words[index]);
+    else if (searchText.includes(exactPattern)) exactMatches.push(words[index]);
+    else prefixMatches.push(words[index]);
   });
-  // `concat` is several times faster than `flat`.
-  return ([] as Word[]).concat(...groups);
+  return exactMatches.concat(prefixMatches, otherMatches);
 }

@@ -19,9 +19,18 @@ type WordListProps = {
   onShowAll: () => void;
 };
 
+/** Returns `words`, except that the rows after the priority rows change one render later. */
+function usePriorityRows(words: Word[]): Word[] {
+  const deferredWords = useDeferredValue(words);
+  return words
+    .slice(0, PRIORITY_ROW_COUNT)
+    .concat(deferredWords.slice(PRIORITY_ROW_COUNT, words.length));
+}
+
 /** Not a FlashList, whose recycled rows leave the focus order scrambled after a search. */
 export function WordList({ words, searchId, onShowAll }: WordListProps): ReactElement {
   const list = useRef<FlatList<Word>>(null);
+  const rows = usePriorityRows(words);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchId]);
@@ -30,12 +39,12 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
     <FlatList
       ref={list}
       testID="word-list"
-      data={words}
+      data={rows}
       // Rows have no state, so keying by index lets a new search update them instead of remounting.
       keyExtractor={(_word, index) => String(index)}
       renderItem={({ item, index }) => (
         <RowGroupItem index={index} rowCount={words.length}>
-          {index < PRIORITY_ROW_COUNT ? <WordRow word={item} /> : <DeferredWordRow word={item} />}
+          <WordRow word={item} />
         </RowGroupItem>
       )}
       ListEmptyComponent={
@@ -54,10 +63,6 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
       contentContainerStyle={styles.content}
     />
   );
-}
-
-function DeferredWordRow({ word }: { word: Word }): ReactElement {
-  return <WordRow word={useDeferredValue(word)} />;
 }
 
 const styles = StyleSheet.create({
