@@ -21,6 +21,8 @@ type PatternUse = {
   counterName: "correct" | "wrong";
 };
 
+type DeletedUse = PatternUse & Pick<GrammarPattern, "example">;
+
 /** A turn uses each listed pattern at most once: wrongly if any fix names it, otherwise correctly. */
 function getPatternUses(
   lang: LanguageCode,
@@ -65,17 +67,29 @@ export async function countPatternUses(
 async function loadDeletedUses(
   transaction: RecordTransaction,
   deletion: Change,
-): Promise<PatternUse[]> {
+): Promise<DeletedUse[]> {
   const turn = await transaction.get("messages", deletion.id);
   if (!turn?.verdict || !applyChange(turn, deletion, transaction.userId)?.deleted) return [];
 
   const conversation = await transaction.get("conversations", turn.conversation_id);
-  return conversation
-    ? getPatternUses(conversation.lang, turn.fixes, turn.correct_pattern_keys)
-    : [];
+  if (!conversation) return [];
+
+  const uses = getPatternUses(conversation.lang, turn.fixes, turn.correct_pattern_keys);
+  return uses.map((use) => ({ ...use, example: turn.correction ?? turn.text }));
 }
 
-/** Reverses the pattern counts of the stored turns that `changes` delete. */
+function subtractUse(
+  pattern: GrammarPattern,
+  { counterName, example }: DeletedUse,
+): GrammarPattern {
+  return {
+    ...pattern,
+    [counterName]: Math.max(pattern[counterName] - 1, 0),
+    example: pattern.example === example ? "" : pattern.example,
+  };
+}
+
+/** Removes the stored turns that `changes` delete from the counts and examples of their patterns. */
 export async function subtractDeletedTurns(
   transaction: RecordTransaction,
   changes: Change[],
@@ -91,14 +105,13 @@ export async function subtractDeletedTurns(
 
   // `transaction.get` does not see the transaction's own changes.
   const patternsById = new Map<string, GrammarPattern>();
-  for (const { lang, key, counterName } of usesByTurn.flat()) {
-    const id = deriveGrammarPatternId(transaction.userId, lang, key);
+  for (const use of usesByTurn.flat()) {
+    const id = deriveGrammarPatternId(transaction.userId, use.lang, use.key);
     const pattern = patternsById.get(id) ?? (await transaction.get("grammarPatterns", id));
-    if (!pattern) continue;
-    patternsById.set(id, { ...pattern, [counterName]: Math.max(pattern[counterName] - 1, 0) });
+    if (pattern) patternsById.set(id, subtractUse(pattern, use));
   }
-  for (const { id, correct, wrong } of patternsById.values()) {
+  for (const { id, correct, wrong, example } of patternsById.values()) {
     if (correct + wrong === 0) transaction.delete("grammarPatterns", id);
-    else transaction.update("grammarPatterns", id, { correct, wrong });
+    else transaction.update("grammarPatterns", id, { correct, wrong, example });
   }
 }

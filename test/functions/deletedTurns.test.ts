@@ -60,6 +60,31 @@ test("a pattern that only the deleted turn used is no longer tracked", async () 
   expect(await session.getPatternCounts()).toEqual({});
 });
 
+test("a deleted turn does not stay as the example of its patterns", async () => {
+  await sendTurn();
+
+  await pushDeletions("messages", [await sendTurn()]);
+
+  expect(await session.getRecords("grammarPatterns")).toMatchObject([
+    { example: "" },
+    { example: "" },
+  ]);
+});
+
+test("an example that comes from another turn is kept", async () => {
+  const turnId = await sendTurn();
+  await sendTurn();
+  const [{ id }] = await session.getRecords("grammarPatterns");
+  const example = "Anoche cené con Ana.";
+  await session.seed((transaction) => transaction.update("grammarPatterns", id, { example }));
+
+  await pushDeletions("messages", [turnId]);
+
+  expect(await session.getRecords("grammarPatterns")).toContainEqual(
+    expect.objectContaining({ id, example }),
+  );
+});
+
 test("a replacement is counted from zero", async () => {
   await pushDeletions("messages", [await sendTurn()]);
 
