@@ -61,6 +61,15 @@ test("a suggested reply can be sent, and gets a tick", async ({ page, learner })
   await expect(getFeedback(page)).toContainText("Correct");
 });
 
+test("suggested replies are announced when they arrive", async ({ page, learner }) => {
+  await openConversation(page, learner);
+
+  await getButton(page, "What can I say?").click();
+
+  const sheet = page.getByRole("dialog", { name: "What can I say?" });
+  await expect(sheet.locator("[aria-live=polite]")).toHaveText("3 suggestions ready.");
+});
+
 test("a turn in the native language shows how to say it", async ({ page, learner }) => {
   await openConversation(page, learner);
 
@@ -82,6 +91,14 @@ test("the recap groups corrections by pattern and leads to practice", async ({ p
 
   const patterns = await learner.getRecords("grammarPatterns");
   await expect(page).toHaveURL(new RegExp(patterns.find(({ key }) => key === "preterite").id));
+});
+
+test("a spoken turn from another device has no play button", async ({ page, learner }) => {
+  const spokenTurn = { text: "Vamos al faro.", audio_url: "recording" };
+  await openConversation(page, learner, { messages: ["¡Hola!", spokenTurn] });
+
+  await expect(getButton(page, "Edit and resend")).toBeVisible();
+  await expect(getButton(page, "Play my recording")).toBeHidden();
 });
 
 test("a spoken turn that waits for another device can be deleted", async ({ page, learner }) => {

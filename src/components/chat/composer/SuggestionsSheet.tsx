@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { suggestRepliesContract } from "@/core/contracts/tutor";
 import { getErrorMessage } from "@/core/errorMessages/getErrorMessage";
 import type { Conversation } from "@/core/records/types";
+import { formatCount } from "@/core/text/format";
+import { Announcer } from "@/src/components/ui/Announcer";
 import { Banner } from "@/src/components/ui/Banner";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { LoadingState } from "@/src/components/ui/LoadingState";
@@ -56,6 +58,9 @@ export function SuggestionsSheet({
 
   return (
     <Sheet title="What can I say?" onClose={onClose}>
+      <Announcer
+        message={data ? `${formatCount(data.suggestions.length, "suggestion")} ready.` : ""}
+      />
       {!data && <OfflineBanner message="Suggestions need a connection." />}
       {isFetching && <LoadingState message="Thinking of some replies…" />}
       {error && isOnline && !isFetching ? (

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from "react";
 
 import type { Message } from "@/core/records/types";
 import { IconButton } from "@/src/components/ui/IconButton";
+import { useStoreSelector } from "@/src/hooks/useRecords";
+import { findRecordingEntry } from "@/src/services/recordingIndex";
 
 import { MessageText } from "../MessageText";
 import { Bubble, BubbleActions } from "./Bubble";
@@ -17,6 +19,11 @@ type LearnerBubbleProps = {
 
 export function LearnerBubble({ turn, isEditable }: LearnerBubbleProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const localRecordingName = useStoreSelector(
+    (store) => findRecordingEntry(store, turn.audio_url)?.name,
+  );
+  const canEditTranscript = isEditable && Boolean(turn.audio_url);
+
   return (
     <Bubble variant="learner" label="You">
       {turn.text ? (
@@ -24,10 +31,10 @@ export function LearnerBubble({ turn, isEditable }: LearnerBubbleProps): ReactEl
       ) : (
         <StatusLabel icon="microphone" label="Voice message" color="onFill" />
       )}
-      {turn.audio_url ? (
+      {localRecordingName || canEditTranscript ? (
         <BubbleActions>
-          <RecordingButton recordingName={turn.audio_url} />
-          {isEditable && (
+          {localRecordingName ? <RecordingButton recordingName={localRecordingName} /> : null}
+          {canEditTranscript && (
             <IconButton
               icon="pen"
               label="Edit and resend"

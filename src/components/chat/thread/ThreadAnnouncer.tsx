@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import type { Message } from "@/core/records/types";
-import { Text } from "@/src/components/ui/Text";
-import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
+import { Announcer } from "@/src/components/ui/Announcer";
 
 const VERDICT_ANNOUNCEMENTS: Record<NonNullable<Message["verdict"]>, string> = {
   correct: "Your sentence was right.",
@@ -23,14 +21,5 @@ export function ThreadAnnouncer({ messages }: { messages: Message[] }): ReactEle
   const latestId = messages.at(-1)?.id;
   const [latestIdAtMount] = useState(latestId);
   const announcement = latestId === latestIdAtMount ? "" : describeLatestExchange(messages);
-  useAnnouncement(announcement);
-  return (
-    <Text aria-live="polite" style={styles.invisible}>
-      {announcement}
-    </Text>
-  );
+  return <Announcer message={announcement} />;
 }
-
-const styles = StyleSheet.create({
-  invisible: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
-});
