@@ -1,6 +1,10 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, type ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView, useKeyboardState } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "@/src/theme/metrics";
@@ -8,8 +12,15 @@ import { SCREEN_MARGIN } from "@/src/theme/metrics";
 /** Distance from the keyboard to the focused field: a `Footer` plus the field's error line. */
 const FOCUSED_FIELD_OFFSET = 124;
 
+export const CONTENT_GAP = 12;
+
+export type ScrollContentProps = ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> };
+
 /** The scrolling body of a screen, with its margins. It keeps the focused field in view. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScrollContent({
+  contentContainerStyle,
+  ...props
+}: ScrollContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (
@@ -29,5 +40,5 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  content: { flexGrow: 1, gap: CONTENT_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 });

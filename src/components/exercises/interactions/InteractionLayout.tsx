@@ -6,7 +6,7 @@ import type { LanguageCode } from "@/core/languages";
 import type { ExerciseType } from "@/core/records/exercise";
 import { Button } from "@/src/components/ui/Button";
 import { Footer } from "@/src/components/ui/Footer";
-import { ScrollContent } from "@/src/components/ui/ScrollContent";
+import { CONTENT_GAP, ScrollContent } from "@/src/components/ui/ScrollContent";
 import type { GradedResponse } from "@/src/services/exerciseProgress";
 
 import { ResponseRefContext, useResponseScroll } from "./useResponseScroll";
@@ -52,5 +52,5 @@ export function InteractionLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12 },
+  content: { flexGrow: 1, gap: CONTENT_GAP },
 });

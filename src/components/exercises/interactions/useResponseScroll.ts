@@ -1,6 +1,8 @@
 import { createContext, useRef, type RefObject } from "react";
-import type { LayoutChangeEvent, ScrollViewProps, View } from "react-native";
+import type { LayoutChangeEvent, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+
+import type { ScrollContentProps } from "@/src/components/ui/ScrollContent";
 
 /** Distance from the response to the bottom edge of the scroll view. */
 const RESPONSE_BOTTOM_MARGIN = 16;
@@ -11,7 +13,7 @@ export const ResponseRefContext = createContext<RefObject<View | null> | undefin
 type ResponseScroll = {
   contentRef: RefObject<View | null>;
   responseRef: RefObject<View | null>;
-  scrollViewProps: ScrollViewProps & { ref: RefObject<KeyboardAwareScrollViewRef | null> };
+  scrollViewProps: ScrollContentProps;
 };
 
 /** Keeps the response visible when the feedback panel reduces the scroll view's height. */
