@@ -45,8 +45,9 @@ function getLikelihoodRatio({ joined, spaced }: SpacingCounts): number {
   return (joined / 2 + 0.25) / (spaced + 0.25);
 }
 
-/** A particle also attaches to a closing bracket or quote. A heading differs in font size. */
+/** A particle also attaches to a closing bracket or quote. */
 function canSplitWord(line: Line, nextLine: Line): boolean {
+  // Stricter than the paragraph check, which lets a slightly larger heading join its paragraph.
   if (Math.round(line.fontSize - nextLine.fontSize) !== 0) return false;
   if (CLOSING_MARK_END.test(line.text)) return SUFFIX.test(nextLine.text);
   return HANGUL_SYLLABLE.test(line.text.slice(-1)) && HANGUL_SYLLABLE.test(nextLine.text[0]);
