@@ -13,10 +13,13 @@ import type { AppServices } from "@/src/services/AppServices";
 import { SystemThemeProvider } from "@/src/theme/ThemeProvider";
 
 import { AuthGate } from "./AuthGate";
+import { configureListScheduling } from "./listScheduling";
 import { NetworkProvider } from "./NetworkProvider";
 
 // This must precede the first render, and `AuthGate`'s module is evaluated only during it.
 void SplashScreen.preventAutoHideAsync();
+
+configureListScheduling();
 
 export function App({ services }: { services: AppServices }): ReactElement {
   return (

@@ -11,6 +11,8 @@ import { WordRow } from "./WordRow";
 
 /** The rows that fit above the on-screen keyboard. A keystroke waits for these only. */
 const PRIORITY_ROW_COUNT = 5;
+/** One frame, so that the priority rows are painted before the list mounts more. */
+const ROW_BATCH_DELAY_MS = 16;
 
 type WordListProps = {
   words: Word[];
@@ -57,7 +59,7 @@ export function WordList({ words, searchId, onShowAll }: WordListProps): ReactEl
         </EmptyState>
       }
       initialNumToRender={PRIORITY_ROW_COUNT}
-      updateCellsBatchingPeriod={0}
+      updateCellsBatchingPeriod={ROW_BATCH_DELAY_MS}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

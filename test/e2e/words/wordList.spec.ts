@@ -27,6 +27,26 @@ test("search and filters narrow the list", async ({ page, learner }) => {
   await expect(getWordRows(page)).toHaveText([/Katze/]);
 });
 
+test("a long list scrolls to its end while the browser is never idle", async ({
+  page,
+  learner,
+}) => {
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
+  const words = Array.from({ length: 60 }, (_, index) => [
+    `palabra ${index}`,
+    { translation: "word", created_at: Date.now() - index * 1000 },
+  ]);
+  await openWordList(page, learner, Object.fromEntries(words));
+  await getWordRows(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText("palabra 59")).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+});
+
 test("a typed word gets a suggested translation", async ({ page, learner }) => {
   await openWordList(page, learner);
 
