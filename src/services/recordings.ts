@@ -33,12 +33,9 @@ export async function readRecording(
   return findRecordingEntry(store, name) && openRecordingFiles(store.userId).read(name);
 }
 
-/** Resolves to undefined when the recording is not on this device. */
-export async function getRecordingUri(
-  store: RecordStore,
-  name: string,
-): Promise<string | undefined> {
-  return findRecordingEntry(store, name) && openRecordingFiles(store.userId).getUri(name);
+/** The recording must be on this device. */
+export function getRecordingUri(store: RecordStore, name: string): Promise<string> {
+  return openRecordingFiles(store.userId).getUri(name);
 }
 
 export async function deleteRecording(store: RecordStore, name: string): Promise<void> {

@@ -24,15 +24,11 @@ function ActivePlayback({ uri, onEnd }: { uri: string; onEnd: () => void }): nul
 
 export function RecordingButton({ recordingName }: { recordingName: string }): ReactElement {
   const { store } = useSession();
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const [playingUri, setPlayingUri] = useState<string>();
 
   const playRecording = async (): Promise<void> => {
     const uri = await getRecordingUri(store, recordingName);
-    if (!uri) {
-      showToast("This recording isn't on this device.");
-      return;
-    }
     await Promise.all([stopSpeech(), initializeAudioMode()]);
     setPlayingUri(uri);
   };
