@@ -40,6 +40,10 @@ function getPatternUses(
     }));
 }
 
+function getExample({ text, correction }: Pick<Message, "text" | "correction">): string {
+  return correction ?? text;
+}
+
 /** Counts the patterns of a turn, and stores on it what `subtractDeletedTurns` needs. */
 export async function countPatternUses(
   transaction: RecordTransaction,
@@ -52,7 +56,7 @@ export async function countPatternUses(
     correct_pattern_keys: correctUses.map(({ key }) => key),
   });
 
-  const latestUse = { last_seen: turn.created_at, example: correction ?? turn.text };
+  const latestUse = { last_seen: turn.created_at, example: getExample({ ...turn, correction }) };
   await Promise.all(
     uses.map(async ({ lang, key, label, counterName }) => {
       const id = deriveGrammarPatternId(transaction.userId, lang, key);
@@ -75,7 +79,7 @@ async function loadDeletedUses(
   if (!conversation) return [];
 
   const uses = getPatternUses(conversation.lang, turn.fixes, turn.correct_pattern_keys);
-  return uses.map((use) => ({ ...use, example: turn.correction ?? turn.text }));
+  return uses.map((use) => ({ ...use, example: getExample(turn) }));
 }
 
 function subtractUse(
