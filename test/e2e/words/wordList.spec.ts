@@ -36,7 +36,7 @@ test("a long list scrolls to its end while the browser is never idle", async ({
   });
   const words = Array.from({ length: 60 }, (_, index) => [
     `palabra ${index}`,
-    { translation: "word", created_at: Date.now() - index * 1000 },
+    { translation: "word" },
   ]);
   await openWordList(page, learner, Object.fromEntries(words));
   await getWordRows(page).first().hover();
